@@ -1,0 +1,81 @@
+agpeya/midnight/priests-absolution:
+  title: { de: "Lossprechung der Priester", ar: "تحليل الكهنة", en: "Absolution of the priests" }
+  source: agpeya:priest_absolution
+  skip: { duplicate: 20 }
+  rows:
+    - { rubric: { de: "Ist ein Priester zugegen, beschließt er das Mitternachtsgebet mit dieser Lossprechung.", en: "When a priest is present, he ends the Midnight prayer with this absolution.", ar: "إذا حضر كاهن يختم صلاة نصف الليل بهذا التحليل." } }
+    - { speaker: priest, from: 1, de: "Wir bitten dich und danken dir, Gebieter, Herr Jesus Christus, Sohn des lebendigen, ewigen Gottes, der du vor allen Zeiten im Licht bist, Licht vom Licht:" }
+    - { from: 2@1-10, de: "Erleuchte, o Herr, unseren Verstand und unser Herz und erhelle unsere Einsicht, damit wir dein lebenspendendes Wort verstehen." }
+    - { from: 2@11-25, de: "Richte uns auf aus der Finsternis der Sünde, die die Seele tötet, und mache uns würdig, aufrichtig das Gute und Rechte zu tun." }
+    - { from: 2@26-47, de: "Wenn du bei deiner furchtbaren Wiederkunft die Welt richtest, lass uns würdig sein, aus deinem göttlichen Mund jene Stimme voller Freude und Jubel, Trost, Fröhlichkeit und Wonne zu hören, die spricht:" }
+    - { from: 2@48-59, de: "„Kommt zu mir, ihr Gesegneten meines Vaters, erbt das Reich, das euch vor Grundlegung der Welt bereitet ist.“" }
+    - { from: 2@60-81, de: "Ja, Herr, unser Gott, verhilf uns dazu, an jenem Tag und in jener Stunde ohne Furcht, ohne Makel und ohne Bestürzung zu sein, ohne Fall und ohne Abirren." }
+    - { from: 2@82-96, de: "Zieh uns nicht zur Rechenschaft, o Herr, für die Menge unserer Vergehen. Verzeih, o Herr, all unsere Missetaten und Fehltritte, unsere Irrtümer und Versehen." }
+    - { from: 3@1-14, de: "Nimm, o Herr, von uns und von der ganzen Welt Tod und Teuerung, Seuche und Verderben, Vertreibung und das Schwert der Feinde," }
+    - { from: 3@15-29, de: "den Anschlag der Dämonen, das Unheil von Feuer und Flut, den Widerstand der Bösen, die Tücke der Frevler und die Willkür der Herrscher. Vereitle den Anschlag unserer Widersacher." }
+    - { from: 4@1-18, de: "O Gott, du bist unser Herr und unser Gott. Hab Mitleid mit uns und wirf uns nicht in die Meere des Verderbens und auf unwegsame Pfade, sondern errette, behüte und beschirme uns." }
+    - { from: 4@19-31, de: "Richte uns auf aus Überdruss und Unlust, aus Nachlässigkeit und Trägheit. Lass nicht zu, dass der Feind, der Satan, uns mit weit gespannter Hoffnung verführt." }
+    - { from: 4@32-42, de: "Rüttle vielmehr unseren Verstand auf und wecke unser Herz aus dem Schlaf der Achtlosigkeit und dem Aufschieben, das das Leben vergeudet." }
+    - { from: 4@43-61, de: "O Gott, erlass uns unsere Vergehen und verzeih unsere Fehltritte. Gedenke nicht unserer Sünden und Missetaten, zürne uns nicht, und dein Zorn währe nicht ewig." }
+    - { from: 4@62-73, de: "Erbarme dich unser, o Herr, ja, erbarme dich unser, denn wir sind schwach und arm und versinken in den Meeren der Sünden." }
+    - { from: 4@74-81, de: "Zu dir rufen wir, dich beten wir an, dich bekennen wir, und nach dir verlangen wir." }
+    - { from: 4@82-94, de: "Nimm uns nicht die Hoffnung auf dein Erbarmen, mein Gebieter, und verschließe nicht vor uns die Tür deines Erbarmens," }
+    - { from: 4@95-103, de: "sondern erlöse uns in deiner Huld, führe uns zu deinem Erbarmen und lass uns deine frohe Stimme hören." }
+    - { from: 5@1-9, de: "O Gott, reinige uns und reinige unser Herz von den boshaften, unreinen und schlechten Gedanken." }
+    - { from: 5@10-21, de: "Halte, o Herr, von uns und von deinem ganzen Volk alle Träume, Trugbilder und Einflüsterungen des Satans fern." }
+    - { from: 5@22-37, de: "Richte uns auf, o Gott, aus jedem Fall und jedem Unglück. Festige in uns, o Gott, die Geduld, die Hoffnung, die Liebe und den orthodoxen Glauben." }
+    - { from: 5@38-48, de: "Zähle uns zu den Schafen zu deiner Rechten und lass uns bei denen sitzen, die an deinem himmlischen Gastmahl teilnehmen." }
+    - { from: 5@49-59, de: "Vergib uns jedes Vergehen, jede Schuld und jede Sünde, und umschirme uns mit dem Bollwerk der Heere deiner lichten Engel." }
+    - { from: 5@60-71, de: "Denn wir haben kein Heil außer durch dein Erbarmen, durch unser Vertrauen auf dich, unseren Glauben an dich und unsere Hoffnung auf dich." }
+    - { from: 6@1-11, de: "Nimm, o Herr, unser Rufen an, in dieser Stunde und zu allen Zeiten." }
+    - { from: 6@12-25, de: "Und alle, die uns aufgetragen und ans Herz gelegt haben, ihrer in den Gebeten, den Liturgien, den Krankensalbungen und den Gedächtnisfeiern zu gedenken, die Lebenden und die Toten:" }
+    - { from: 6@26-37, de: "Gedenke, o Herr, unser und ihrer zum Guten im himmlischen Jerusalem, im Himmelreich." }
+    - { from: 7@1-16, de: "Tilge, o Herr, unsere Missetaten; und denen, die uns Böses getan haben, vergib, ihnen und uns. In deinem Erbarmen, o Herr, erlöse unser aller Seelen." }
+    - { from: 7@17-26, de: "Herr, erlöse dein Volk und segne dein Erbe. Weide und leite sie in Ewigkeit." }
+    - { from: 7@27-37, de: "Erlöse, die in Nöten, Bedrängnissen und Trauer sind. Löse die Gefangenen aus den Fesseln der Dämonen." }
+    - { from: 7@38-49, de: "Sättige die Hungernden mit Gütern. Tröste die Kleinmütigen und Verzagten. Richte die Gefallenen auf. Festige die Stehenden." }
+    - { from: 7@50-56, de: "Führe die Verirrten zurück, versorge die Witwen und Waisen, steh den Notleidenden bei." }
+    - { from: 7@57-73, de: "Gib den Früchten der Erde Segen, der Luft milde Witterung, den Bäumen Wachstum, den Wassern der Flüsse ihr volles Steigen; segne den Tau und den Regen." }
+    - { from: 7@74-82, de: "Gib den Bedürftigen Genüge. Zahle für die Verschuldeten. Sammle die Zerstreuten." }
+    - { from: 7@83-95, de: "Nimm die Umkehr der Büßenden an, nimm das Bekenntnis der Beichtenden an. Gib den Katechumenen Einsicht. Schaffe, o Herr, den Unterdrückten Recht." }
+    - { from: 8@1-20, de: "Erfülle unser Herz mit Freude und Jubel, Trost, Fröhlichkeit und Wonne, damit wir, wenn wir in allem unser Auskommen haben, reich werden an guten, wohlgefälligen Werken." }
+    - { from: 8@21-34, de: "Segne, o Herr, die Ernten mit himmlischem Segen. Segne, o Herr, den Kranz dieses Jahres mit deiner Güte." }
+    - { from: 8@35-49, de: "Segne, o Herr, den, der sät, und den, der anbaut, den, der pflanzt, und den, der erntet, wie du den Kindern Israels den Ertrag des sechsten Jahres gesegnet hast." }
+    - { from: 9@1-10, de: "Segne, o Herr, diese unsere Versammlung und jede Versammlung der orthodoxen Völker." }
+    - { from: 9@11-24, de: "Bewahre uns und über uns das Leben und den Bestand unseres Vaters, des Herrn und Vaters, des Patriarchen Anba {pope}, des Patriarchen dieser Zeit.", fix: { ar: { "أنبا.. ..،": "أنبا {pope}،" } } }
+    - { from: 9@25-34, de: "Errette ihn, o Herr, und errette sein Volk aus allem Unglück, allen Versuchungen und aller Trauer;" }
+    - { from: 9@35-53, de: "ebenso seine Mitbrüder im apostolischen Dienst, unsere Väter, die Metropoliten, und unsere Väter, die Bischöfe; unsere Väter, die Hegumenen, und unsere Väter, die Priester; unsere Brüder, die Diakone, unsere Väter, die Mönche, und unsere Brüder, die Laien," }
+    - { from: 9@54-70, de: "und alle, die gekommen und zugegen sind und mit uns an diesem Gebet und an allen Gebeten der Orthodoxen in dieser Stunde teilnehmen und um die Vergebung ihrer Sünden und um Erbarmen für ihre Seelen bitten." }
+    - { from: 9@71-86, de: "Segne uns und segne sie, sprich uns los und sprich sie los, vergib unsere und ihre Sünden, die vergangenen und die neu begangenen, die eigenen und die fremden, die der Nacht und die des Tages, die offenbaren und die verborgenen.", fix: { ar: { "الليلة": "الليلية" } } }
+    - { from: 10@1-21, de: "Erhalte, o Herr, die Klostergemeinschaften, die heiligen Kirchen und die orthodoxen Wüstenklöster in Blüte, die Altväter, die darin wohnen, ihre Diener und Vorsteher und alle, die dort sind, und schaffe unter ihnen Sicherheit, Frieden und Ruhe." }
+    - { from: 10@22-40, de: "Unterwirf den bösen Feind unter unsere und ihre Füße und gib ihm keinen Anteil an uns noch an ihnen, weder durch einen Schlag von links noch durch einen Schlag von rechts." }
+    - { from: 10@41-56, de: "Behüte sie mit deiner erhabenen Hand und deinem starken Arm. Errette uns, mein Gebieter, aus den bösen Versuchungen und den ausgelegten Schlingen, den sichtbaren und den unsichtbaren." }
+    - { from: 11@1-16, de: "Gedenke, o Herr, unserer Väter, Mütter und Geschwister, unserer Angehörigen, Verwandten und Lehrer, unserer geistlichen (und leiblichen) Kinder und aller Kinder der Taufe." }
+    - { from: 11@17-24, de: "Gedenke, o Herr, derer, die sich mit uns mühen und Gemeinschaft mit uns haben." }
+    - { from: 11@25-39, de: "Gedenke, o Herr, derer, von deren Arbeit und Mühe wir gegessen und getrunken haben, die uns in ihren Häusern beherbergt und uns aus ihren Händen gegeben haben." }
+    - { from: 11@40-53, de: "Vergilt ihnen, o Herr, das Vergängliche mit Bleibendem und das Irdische mit Himmlischem. Fülle ihre Häuser und Speicher mit allen Gütern." }
+    - { from: 11@54-66, de: "Vergilt ihnen, o Herr, das Eine dreißigfach, sechzigfach und hundertfach und mit der Vergebung ihrer Sünden im Himmelreich." }
+    - { from: 11@67-84, de: "Gedenke, o Herr, derer, die uns und unseren armen Brüdern auf jede Weise Gutes getan haben, aus Liebe zu dir und zur Ehre deines heiligen Namens, und segne sie." }
+    - { from: 12@1-19, de: "Gedenke, o Herr, derer, die für die Darbringungen, die Opfergaben und die Brandopfer sorgen, für Wein und Öl, Erstlinge und Weihrauch, Vorhänge und Weihegaben, die Lesebücher und alle Geräte des Altars." }
+    - { from: 12@20-39, de: "Vergilt ihnen, o Herr, ihre Gaben mit der Vergebung ihrer Sünden. Schenke ihnen in dieser Weltzeit ein glückliches Leben und in der kommenden das ewige Leben." }
+    - { from: 13@1-13, de: "Gedenke, o Herr, unserer Väter und Brüder, die uns vorausgegangen und im rechten Glauben an Christus entschlafen und zur Ruhe gekommen sind." }
+    - { from: 13@14-31, de: "Schenke, o Herr, ihrer aller Seelen Ruhe im Schoß unserer heiligen Väter Abraham, Isaak und Jakob, im Land der Lebenden, im Paradies der Wonne." }
+    - { from: 13@32-43, de: "Uns Lebenden aber hilf zum Heil unserer Seelen und lenke unser Leben nach deinem guten Willen." }
+    - { from: 14@1-22, de: "Gedenke gnädig, o Herr, meiner Geringheit, Niedrigkeit und Schwachheit. Ich elender Sünder bin wegen der Menge meiner Sünden und Vergehen nicht würdig, vor dir zu stehen; verwirf mich nicht." }
+    - { from: 14@23-31, de: "Richte auf, o Herr, das Horn des Heils für dein Volk durch das Zeichen deines lebenspendenden Kreuzes." }
+    - { from: 14@32-53, de: "Schenke deine Befreiung, o Herr, in der Not und deine Hilfe, o Herr, in Kummer und Erniedrigung. Erlöse uns, o Herr, erlöse alle, die in Not sind, und heile die Kranken deines Volkes." }
+    - { from: 15@1-25, de: "Lass, o Herr, dein christliches Volk, die bei uns sind und die fern von uns sind, gesegnet und losgesprochen sein aus deinem göttlichen Mund, vom Aufgang der Sonne bis zu ihrem Untergang und vom Norden bis zum Süden." }
+    - { from: 15@26-39, de: "Nimm uns bei dir auf, wie du am Holz des Kreuzes den Schächer zur Rechten aufgenommen und ihm das Paradies der Wonne geschenkt hast." }
+    - { from: 16@1-20, de: "Gedenke, o Herr, der Waisen und Witwen, der Verlassenen und Gebrechlichen und derer, die niemanden haben, der ihrer gedenkt. Gedenke, o Herr, unser und ihrer im himmlischen Jerusalem." }
+    - { from: 16@21-40, de: "Gedenke, o Herr, der Stehenden und der Sitzenden, der Liegenden und der Hingestreckten und derer, die zu Land, zur See und in der Luft reisen, durch Ebenen, unwegsames Land und Täler, auf Straßen und Berggipfeln, über Hügel und durch Höhlen," }
+    - { from: 16@41-53, de: "derer in Kerkern und Gefängnissen, derer in Verschleppung und Verbannung, der Gefangenen und derer, die mit den Fesseln der Herrscher und der Dämonen gebunden sind." }
+    - { from: 16@54-67, de: "Führe sie zurück und bringe sie alle in den Hafen, wohlbehalten und beschenkt, mit Ertrag und Gewinn, gesund an Seele, Leib und Geist." }
+    - { from: 17@1-21, de: "Lass, mein Herr Jesus Christus, dieses unser Gebet vor dir wohlgefällig sein, ohne Heuchelei und Hochmut, ohne Überheblichkeit, Prahlerei und Makel." }
+    - { from: 17@22-40, de: "Hilf uns, o Gott, dir zu gefallen. Hilf uns, nach deinen Geboten zu handeln. Hilf uns im Todeskampf, vor dem Tod und nach dem Tod." }
+    - { from: 17@41-49, de: "Denn du bist ein guter Gott, langmütig, reich an Erbarmen und Barmherzigkeit." }
+    - { from: 17@50-69, de: "O Gott, lass die Tür deiner Kirche vor uns offen stehen durch alle Zeitalter und Zeiten bis zum Ende aller Zeit. Erbarme dich unser, o Gott, nach deinem großen Erbarmen." }
+    - { from: 18@1-16, de: "Auf die Fürsprache der großen Fürsprecherin, des Horts der Reinheit, der Güte und des Segens, unser aller Herrin und des Stolzes unseres Geschlechts, der reinen, unberührten Jungfrau, der heiligen Maria," }
+    - { from: 18@17-25, de: "und des geehrten Märtyrers, des heiligen Markus, des Evangelisten und Apostels, des Verkündigers im Land Ägypten," }
+    - { from: 18@26-46, de: "und aller Engel, Väter und Propheten, der Apostel, Märtyrer und Heiligen, der Einsiedler, Beter und kämpfenden Asketen und aller, die dem Herrn durch ihre guten Werke gefallen haben, von Adam an bis zum Ende der Zeiten." }
+    - { from: 19, de: "Dich beten wir an, Heilige Dreifaltigkeit, Vater, Sohn und Heiliger Geist, jetzt und allezeit und in alle Ewigkeit. Amen.", fix: { ar: { "الاب": "الآب" } } }
+    - include: agpeya/our-father
