@@ -8,7 +8,7 @@ psalmody/psalies/sunday-first:
     - { copFrom: 2@10-22, arFrom: 2@10-22, de: "David sprach von ihr: „Der Herr hat Zion erwählt.“ Er kam und wohnte in ihr, um uns zu erlösen." }
     - { copFrom: 3@1-8, arFrom: 3@1-7, de: "Das ist Maria, die uns die ewige Freiheit gebracht hat." }
     - { copFrom: 3@9-17, arFrom: 3@8-15, de: "Sacharja sprach: „Sie ist der goldene Leuchter, der von goldenen Händen gemacht wurde.“" }
-    - { copFrom: 4@1-10, arFrom: 4@1-9, de: "Jesaja sagte uns mit jubelnder Stimme: „Sie wird uns Emmanuel gebären.“" }
+    - { copFrom: 4@1-10, arFrom: 4@1-9, de: "Jesaja sagte uns mit jubelnder Stimme: „Sie wird uns Immanuel gebären.“" }
     - { copFrom: 4@11-20, arFrom: 4@10-19, de: "Sie ist Jerusalem, die Stadt unseres Gottes, der vielgestaltige Wagen der Cherubim." }
     - { copFrom: 5@1-10, arFrom: 5@1-11, de: "Ezechiel gab Zeugnis und offenbarte uns dies: „Ich sah ein Tor im Osten.", fix: { cop: { "ⲁⲩⲉⲣⲙⲉⲑⲣⲉ": "ⲁϥⲉⲣⲙⲉⲑⲣⲉ" } } }
     - { copFrom: 5@11-19, arFrom: 5@12-19, de: "Der Herr, der Retter, trat durch das Tor ein, und es blieb fest verschlossen wie zuvor.“" }
@@ -74,7 +74,7 @@ psalmody/psalies/monday:
     - { copFrom: 2@12-20, arFrom: 2@10-17, de: "Denn alle Gerechten, die Gott gefallen haben, sinnen nach über das ganze Gesetz." }
     - { copFrom: 3@1-12, arFrom: 3@1-9, de: "Gott steht ihnen vor Augen, und sein heiliger Name ist allezeit in ihrem Mund." }
     - { copFrom: 3@13-21, arFrom: 3@10-19, de: "Überaus groß ist deine Barmherzigkeit, du gerechter Richter, o mein Herr Jesus." }
-    - { copFrom: 4@1-10, arFrom: 4@1-9, de: "Gott ist Emmanuel, die wahre Speise, der Baum des Lebens, der Unsterblichkeit schenkt." }
+    - { copFrom: 4@1-10, arFrom: 4@1-9, de: "Gott ist Immanuel, die wahre Speise, der Baum des Lebens, der Unsterblichkeit schenkt." }
     - { copFrom: 4@11-19, arFrom: 4@10-18, de: "Sammelt euch in mir, all meine Gedanken, dass ich meinen Herrn Jesus lobe und verherrliche." }
     - { copFrom: 5@1-10, arFrom: 5@1-10, de: "Jesus ist mein Herr, Jesus ist mein Gott, Jesus ist die Hoffnung der Christen." }
     - { copFrom: 5@11-20, arFrom: 5@11-19, de: "Immer wieder gedenken wir deiner und verherrlichen deinen Namen, o mein Herr Jesus.", fix: { ar: { "أسمك": "اسمك" } } }

@@ -60,7 +60,7 @@ psalmody/psalies/ascension-watos:
   title: { de: "Watos-Psali für die Tage nach der Himmelfahrt", ar: "إبصالية واطس للأيام من الصعود إلى العنصرة", en: "Watos Psali for the days after the Ascension" }
   source: 7tunes:Theotokias/Psalis/AscensionWatos
   rows:
-    - { speaker: people, from: 1, de: "Die Welt wurde voll Freude, die Himmel wurden voll Jubel; mit Macht wurde der Name Emmanuels verherrlicht." }
+    - { speaker: people, from: 1, de: "Die Welt wurde voll Freude, die Himmel wurden voll Jubel; mit Macht wurde der Name Immanuels verherrlicht." }
     - { from: 2, de: "Ihr alle, lobt und verherrlicht ihn, erhebt ihn über alles, denn der Unfassbare ist aufgefahren an den Ort, von dem er gekommen war." }
     - { from: 3, de: "Denn die Himmel und die Erde singen miteinander Lob, weil die Irdischen über alle Geschöpfe erhoben wurden." }
     - { from: 4, de: "Wahr ist alles, was im Gesetz des Mose und in den Psalmen über ihn geschrieben steht, damit die Worte der Propheten sich erfüllen." }

@@ -18,7 +18,7 @@ psalmody/psalies/circumcision-adam:
     - { from: 14, de: "Plötzlich kam die Prophetin Hanna, die keusche Frau, und legte ihr Bekenntnis ab." }
     - { from: 15, de: "Und sie redete von ihm vor allen, und das ganze Volk erwartete ihn allezeit.", fix: { ar: { "ينتظرة": "ينتظره" } } }
     - { from: 16, de: "Unser Gebieter, der Menschenliebende, unser König Christus, nahm die Beschneidung auf sich, um das Gesetz zu erfüllen." }
-    - { from: 17, de: "Freue dich und juble, o Geschlecht der Menschen, denn Emmanuel hat unsere Sünden hinweggenommen." }
+    - { from: 17, de: "Freue dich und juble, o Geschlecht der Menschen, denn Immanuel hat unsere Sünden hinweggenommen." }
     - { from: 18, de: "Ja, wahrhaftig, er hat seine Menschwerdung bekräftigt und unsere Niedrigkeit ganz angenommen in seiner Beschneidung.", fix: { ar: { "توضعنا": "تواضعنا" } } }
     - { from: 19, de: "Dann lehrte er uns die Wege des Heils und erlöste uns nach seinem großen Erbarmen." }
     - { from: 20, de: "Er ist in Wahrheit der Sohn Gottes; die heilige Maria hat ihn geboren." }
@@ -50,7 +50,7 @@ psalmody/psalies/circumcision-watos:
     - { from: 17, de: "Seht, wie alle ihn loben und in Wahrheit für ihn zeugen: die Hirten und die Weisen und der Chor der Engel,", fix: { ar: { "الملئكة": "الملائكة" } } }
     - { from: 18, de: "Simeon und die Prophetin Hanna, die Stimme des Vaters, Johannes der Täufer und Zacharias, sein Vater." }
     - { from: 19, de: "Dann spricht David voll Freude und mit Vollmacht: „Dann wird man Kälber auf deinen Altar bringen.“" }
-    - { from: 20, de: "Der Sohn Gottes, Emmanuel, ist das wahre Opfer, Gabe und Brandopfer, im Tempel dargestellt," }
+    - { from: 20, de: "Der Sohn Gottes, Immanuel, ist das wahre Opfer, Gabe und Brandopfer, im Tempel dargestellt," }
     - { from: 21, de: "er, der aus eigenem Willen am Holz des Kreuzes dargebracht wurde zur Reinigung der Welt." }
     - { from: 22, de: "Heilig bist du in Wahrheit, o du, der die Menschheit vollendet hat und der wahrer Gott ist in der Fülle seiner wunderbaren Gottheit." }
     - { from: 23, de: "Allen Seelen deines Volkes gib Ruhe und Erquickung im Schoß der Urväter Abraham, Isaak und Jakob.", fix: { ar: { "الآبء": "الآباء" } } }
@@ -71,7 +71,7 @@ psalmody/psalies/cana-adam:
     - { from: 9, de: "Dein ist die Kraft und die Macht und die Herrlichkeit von Ewigkeit her, im Himmel und auf der Erde, jetzt und in Ewigkeit.", fix: { ar: { "القوه والعزه": "القوة والعزة", "الآرض": "الأرض" } } }
     - { from: 10, de: "Jesus, König der Herrlichkeit, zu dem wir flehen: Du bist derselbe gestern und heute. Wer ist dir gleich?" }
     - { from: 11, de: "Mit Recht und in Wahrheit beten wir den Menschenliebenden an, den wahren Gott, der Mensch geworden ist.", fix: { ar: { "بالحقيقعه": "بالحقيقة" } } }
-    - { from: 12, de: "Alle Völker loben den Namen Emmanuels, denn du bist wahrlich der Gott Israels." }
+    - { from: 12, de: "Alle Völker loben den Namen Immanuels, denn du bist wahrlich der Gott Israels." }
     - { from: 13, de: "Wende dein Angesicht nicht ab von deinem Knecht; höre meine Bitte, denn ich flehe zu dir.", fix: { ar: { "وحهك": "وجهك" } } }
     - { from: 14, de: "Wer unter den Göttern ist dir gleich, o Herr? Denn du bist der Sohn Gottes, der Unumfassbare.", fix: { ar: { "الآله": "الآلهة" } } }
     - { from: 15, de: "Du kennst meine Gedanken und mein Inneres. Gedenke meiner in deinem Erbarmen und komm mir entgegen mit deinem Heil.", fix: { ar: { "فذكرنى": "فاذكرني" } } }

@@ -72,22 +72,22 @@ psalmody/psalies/cross-adam:
     - { from: 2, de: "Herrlichkeit und Ehre gebühren dem Kreuz des Königs der Herrlichkeit, dem Halt der Gläubigen." }
     - { from: 3, de: "Denn die Königin Helena machte sich auf und suchte mit Eifer das siegreiche Kreuz." }
     - { from: 4, de: "Denn David verkündet die Ehre des Kreuzes und sagt treffend: „Der Herr ist König geworden vom Holz her.“" }
-    - { from: 5, de: "Emmanuel, unser wahrer Gott, hat uns Erlösung geschenkt um des Kreuzes willen." }
+    - { from: 5, de: "Immanuel, unser wahrer Gott, hat uns Erlösung geschenkt um des Kreuzes willen." }
     - { from: 6, de: "Alle sieben Ordnungen der Orthodoxen halten sich allezeit an das Zeichen des Kreuzes." }
     - { from: 7, de: "Siehe, wir Gläubigen feiern ihm ein schönes Fest, rufen und sprechen: „Sei gegrüßt, o Kreuz.“" }
     - { from: 8, de: "Dein ist die Macht und die Herrlichkeit und der Lobpreis, o Christus, König der Könige, Sohn Gottes." }
     - { from: 9, de: "Jesus Christus, unser Gott, der König der Zeiten, wurde zu unserer Erlösung auf dem Berg der Schädelstätte gekreuzigt." }
     - { from: 10, de: "König Konstantin sah das Kreuz des Königs der Herrlichkeit mitten am Himmel." }
-    - { from: 11, de: "Die Völker der Gläubigen freuen sich mit Jubel am Fest des Kreuzes Emmanuels." }
-    - { from: 12, de: "Gib uns deinen Frieden, dass wir Jerusalem sehen, die Stadt Zion und das Land Bethlehem," }
+    - { from: 11, de: "Die Völker der Gläubigen freuen sich mit Jubel am Fest des Kreuzes Immanuels." }
+    - { from: 12, de: "Gib uns deinen Frieden, dass wir Jerusalem sehen, die Stadt Zion und das Land Betlehem," }
     - { from: 13, de: "die Stätte der Auferstehung und den Berg der Schädelstätte, den Ort der Himmelfahrt und die Höhlen," }
     - { from: 14, de: "und vor allem das Grab Christi, das voller Herrlichkeit ist, und das Land am Jordan." }
     - { from: 15, de: "Groß ist die Ehre des Kreuzeszeichens unseres Königs Jesus Christus, unseres Herrn." }
     - { from: 16, de: "Das Kreuz ist unser Halt, das Kreuz ist unsere Hoffnung, das Kreuz schenkt uns den Sieg in unseren Nöten." }
-    - { from: 17, de: "Freue dich und juble, o Geschlecht der Gläubigen Emmanuels, am Fest des Kreuzes." }
+    - { from: 17, de: "Freue dich und juble, o Geschlecht der Gläubigen Immanuels, am Fest des Kreuzes." }
     - { from: 18, de: "Preist den Herrn, unseren Gott, denn gut ist ein Psalm, und sprecht so: „Sei gegrüßt, o Kreuz.“" }
     - { from: 19, de: "Wir wollen uns nicht rühmen, es sei denn des Kreuzes, nach dem Wort des gerechten Apostels Paulus." }
-    - { from: 20, de: "Sohn Gottes, erbarme dich unser, dass wir Jerusalem sehen, den Berg der Schädelstätte und das Land Bethlehem." }
+    - { from: 20, de: "Sohn Gottes, erbarme dich unser, dass wir Jerusalem sehen, den Berg der Schädelstätte und das Land Betlehem." }
     - { from: 21, de: "Der du die Sünde der Welt hinwegnimmst, erlöse uns von unseren Sünden um des Kreuzes willen." }
     - { from: 22, de: "Sei gegrüßt, o Kreuz; sei gegrüßt, Stadt Zion; sei gegrüßt, Jordan, und du, Ort der Höhle." }
     - { from: 23, de: "Den Seelen unserer Väter gib Ruhe, o Christus, um der Gottesgebärerin willen, der Jungfrau Maria." }

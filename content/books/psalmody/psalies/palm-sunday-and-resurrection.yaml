@@ -14,14 +14,14 @@ psalmody/psalies/palm-sunday-adam:
     - { from: 10, de: "Den Berg der Schädelstätte, den Ort, an dem du gekreuzigt wurdest, lass uns schauen, o König der Herrlichkeit," }
     - { from: 11, de: "dazu die Stätte der Auferstehung unseres Erlösers Christus, das Land am Jordan und den Taufort des Johannes," }
     - { from: 12, de: "vor allem aber das Grab voller Gnade. An jenem Ort vergib uns unsere Verfehlungen." }
-    - { from: 13, de: "Wer unter den Göttern ist Emmanuel gleich? Hosanna unserem Gott, dem König Israels!" }
+    - { from: 13, de: "Wer unter den Göttern ist Immanuel gleich? Hosanna unserem Gott, dem König Israels!" }
     - { from: 14, de: "Gepriesen bist du, o Christus, einziggeborener Sohn. Hosanna, o Gott, in den Höhen!" }
     - { from: 15, de: "Groß ist das Fest des Gepriesenen, des Herrn Adonai. Heiliger Gott!" }
     - { from: 16, de: "Das unfassbare Licht ist in der Welt erschienen. Lasst uns ihn loben: Heiliger Starker!" }
     - { from: 17, de: "Freut euch, ihr Gläubigen, am Fest Jesu Christi und singt schön: Heiliger Unsterblicher!" }
     - { from: 18, de: "Preist den Herrn, unseren Gott, denn gut ist ein Psalm, am großen Tag des Gepriesenen." }
     - { from: 19, de: "Wir loben Christus, den König, mit den Ordnungen der Höhe. O Sohn Gottes, Hosanna in den Höhen!" }
-    - { from: 20, de: "Siehe, die kleinen Kinder loben Emmanuel und sprechen: „Das Hosanna gebührt dem König Israels.“" }
+    - { from: 20, de: "Siehe, die kleinen Kinder loben Immanuel und sprechen: „Das Hosanna gebührt dem König Israels.“" }
     - { from: 21, de: "Barmherziger Gott, erbarme dich unser, o Guter, um deiner Mutter willen, der Braut, der Jungfrau Maria." }
     - { from: 22, de: "Sei gegrüßt, Schädelstätte; sei gegrüßt, Stadt des Herrn; sei gegrüßt auch du, o Grab, und du, Stätte der Auferstehung." }
     - { from: 23, de: "Den Seelen gib Ruhe im Paradies, und gib uns Anteil mit ihnen, o Christus." }
@@ -48,7 +48,7 @@ psalmody/psalies/palm-sunday-watos:
     - { from: 15, de: "Ein Wunder voller Herrlichkeit: Der auf den Cherubim thront, zog an einem Tag wie diesem in Jerusalem ein." }
     - { from: 16, de: "Den König, den Schöpfer, den Unsichtbaren sieht man auf einem Esel reiten, und die Kinder gehen vor ihm her." }
     - { from: 17, de: "Laut singen sie mit herrlichen Stimmen und rühmen im Chor seine Größe, ohne zu verstummen." }
-    - { from: 18, de: "Sie loben ihn mit wachem Sinn und sprechen: „Dieser ist Emmanuel. Hosanna in den Höhen! Dieser ist der König Israels.“" }
+    - { from: 18, de: "Sie loben ihn mit wachem Sinn und sprechen: „Dieser ist Immanuel. Hosanna in den Höhen! Dieser ist der König Israels.“" }
     - { from: 19, de: "Da erfüllte er das Wort Davids, des Geistträgers: „Aus dem Mund kleiner Kinder hast du dir Lob bereitet.“", fix: { ar: { "حينذ": "حينئذ" } } }
     - { from: 20, de: "Darum nahmen die Hebräer Palmzweige und Ölzweige und breiteten sie mit ihren Kleidern vor ihm auf den Weg," }
     - { from: 21, de: "auf dem er einherzog, und sprachen: „Dieser ist in Wahrheit der Erhoffte, die Sonne der Gerechtigkeit.“" }
@@ -64,7 +64,7 @@ psalmody/psalies/resurrection-adam:
     - { from: 2, de: "Alle loben ihn mit nie verstummender Stimme, denn Gott, das Wort, Jesus Christus, ist auferstanden." }
     - { from: 3, de: "Denn er ist unser Gott; kommt, lasst uns ihn anbeten, das Lamm Gottes. Jesus Christus ist auferstanden." }
     - { from: 4, de: "Der Gebieter starb im Fleisch und wurde begraben, und am dritten Tag ist Jesus Christus auferstanden.", fix: { cop: { "ⲥⲁⲣϣ": "ⲥⲁⲣⲝ" } } }
-    - { from: 5, de: "Emmanuel, das Wort, lasst uns loben mit den Engeln. Jesus Christus ist auferstanden." }
+    - { from: 5, de: "Immanuel, das Wort, lasst uns loben mit den Engeln. Jesus Christus ist auferstanden." }
     - { from: 6, de: "Alle sieben Ordnungen beten ihn an und rufen allezeit: Jesus Christus ist auferstanden." }
     - { from: 7, de: "Siehe, unser Vater Adam freute sich und frohlockte mit unserem Vater Abraham. Jesus Christus ist auferstanden." }
     - { from: 8, de: "Jubelt heute, ihr Propheten, denn der Unfassbare, unser Gott, der Gebieter, Jesus Christus, ist auferstanden." }
@@ -90,7 +90,7 @@ psalmody/psalies/resurrection-watos:
   source: 7tunes:Theotokias/Psalis/ResurrectionWatos
   rows:
     - { speaker: people, from: 1, de: "Wahrlich, wir, das orthodoxe Volk, glauben: Der König der Zeiten, Christus, ist von den Toten auferstanden." }
-    - { from: 2, de: "Freude und Jubel hat Gott uns geschenkt, denn unser König Emmanuel, Christus, ist von den Toten auferstanden." }
+    - { from: 2, de: "Freude und Jubel hat Gott uns geschenkt, denn unser König Immanuel, Christus, ist von den Toten auferstanden." }
     - { from: 3, de: "Allen Geschlechtern der Menschen sind alle Wege geebnet, denn das menschenliebende Wort, Christus, ist von den Toten auferstanden." }
     - { from: 4, de: "David, der König Israels, sprach im Psalter: „Gott hat sich erhoben unter Jubel.“ Christus ist von den Toten auferstanden." }
     - { from: 5, de: "Um der heiligen Auferstehung willen lobt, jubelt und singt; verkündet es gemeinsam unter den Völkern: Christus ist von den Toten auferstanden." }

@@ -99,9 +99,9 @@ psalmody/psalies/apostles-watos:
     - { from: 8, de: "Auf wahren, heiligen Thronen werdet ihr sitzen und die Menschen aller Geschlechter richten." }
     - { from: 9, de: "Vom Osten bis zum Westen und vom Norden bis zum Süden stärkt die Erwählten und bekehrt die Gottlosen.“" }
     - { from: 10, de: "Der Herr, der Messias, erwählte seine Apostel: Das sind Petrus und Andreas, Johannes und Jakobus," }
-    - { from: 11, de: "dann Philippus und Matthäus, Bartholomäus und Thomas, Jakobus, der Sohn des Alphäus, und Simon, der Kananäer," }
+    - { from: 11, de: "dann Philippus und Matthäus, Bartholomäus und Thomas, Jakobus, der Sohn des Alphäus, und Simon, der Kananäer,", note: "Here the names are in the nominative, continuing the row before." }
     - { from: 12, de: "Matthias, der an die Stelle des Judas trat, und die ganze Zahl der Übrigen, die dem Gebieter nachfolgten." }
-    - { from: 13, de: "Diese erwählte Christus, Emmanuel, und gebot ihnen: „Geht zu den Schafen, die verirrt sind in Israel." }
+    - { from: 13, de: "Diese erwählte Christus, Immanuel, und gebot ihnen: „Geht zu den Schafen, die verirrt sind in Israel." }
     - { from: 14, de: "Schmückt sie mit dem Glanz der heiligen Taufe im Namen Gottes, des Vaters und des Sohnes und des Heiligen Geistes." }
     - { from: 15, de: "Und heilt die Kranken, treibt die Dämonen aus, heilt die Gebrechen mit vollkommener Kraft." }
     - { from: 16, de: "Die bleibende Vollmacht, im Himmel und auf der Erde zu binden und zu lösen, werde ich euch mit Macht geben.“" }

@@ -24,11 +24,11 @@ psalmody/psalies/thursday:
     - { speaker: people, copFrom: 1@1-14, arFrom: 1@1-12, de: "Und nun, o meine Geliebten, lasst uns die bösen Wünsche unseres Herzens von uns werfen, die uns zur Sünde ziehen," }
     - { copFrom: 1@15-28, arFrom: 1@13-23, de: "und den heilbringenden Namen unseres Herrn Jesus Christus ohne Unterlass preisen, rufen und sprechen:" }
     - { copFrom: 2@1-16, arFrom: 2@1-13, de: "Mein Herr Jesus Christus, aus dem Vater geboren vor allen Zeiten, erbarme dich unser nach deinem großen Erbarmen." }
-    - { copFrom: 2@17-31, arFrom: 2@14-26, de: "Mein Herr Jesus Christus, den die Jungfrau in Bethlehem in Judäa geboren hat, erlöse uns und erbarme dich unser." }
+    - { copFrom: 2@17-31, arFrom: 2@14-26, de: "Mein Herr Jesus Christus, den die Jungfrau in Betlehem in Judäa geboren hat, erlöse uns und erbarme dich unser." }
     - { copFrom: 3@1-13, arFrom: 3@1-13, de: "Mein Herr Jesus Christus, der du im Jordan getauft wurdest, reinige unsere Seelen von der Befleckung der Sünde." }
     - { copFrom: 3@14-29, arFrom: 3@14-26, de: "Mein Herr Jesus Christus, der du für uns vierzig Tage und vierzig Nächte gefastet hast, erlöse uns und erbarme dich unser." }
     - { copFrom: 4@1-9, arFrom: 4@1-12, de: "Mein Herr Jesus Christus, der du ans Kreuz geschlagen wurdest, zermalme den Satan unter unseren Füßen." }
-    - { copFrom: 4@10-21, arFrom: 4@13-24, de: "Mein Herr Jesus Christus, der du ins Grab gelegt wurdest, zerbrich in uns den Stachel des Todes." }
+    - { copFrom: 4@10-21, arFrom: 4@13-24, de: "Mein Herr Jesus Christus, der du ins Grab gelegt wurdest, zermalme in uns den Stachel des Todes." }
     - { copFrom: 5@1-13, arFrom: 5@1-14, de: "Mein Herr Jesus Christus, der du von den Toten auferstanden und in die Himmel aufgefahren bist, richte uns auf durch deine Kraft." }
     - { copFrom: 5@14-27, arFrom: 5@15-28, de: "Mein Herr Jesus Christus, der du kommst bei deiner zweiten Ankunft, erweise uns Liebe vor deinem furchterregenden Richterstuhl." }
     - { from: 6, de: "Denn aus eigenem Willen und nach dem Wohlgefallen deines Vaters und des Heiligen Geistes bist du gekommen und hast uns erlöst." }
@@ -62,7 +62,7 @@ psalmody/psalies/saturday-st-mary:
     - { from: 6, de: "Zacharias und Simeon, der König Salomo und der Apostel Philemon nannten sie unsere Gebieterin.", fix: { cop: { "ⲥⲩ ⲙⲉⲱⲛ": "Ⲥⲩⲙⲉⲱⲛ", "Ⲥⲟ ⲗⲟⲙⲱⲛ": "Ⲥⲟⲗⲟⲙⲱⲛ", "ⲥⲧⲟ ⲗⲟⲥ": "ⲥⲧⲟⲗⲟⲥ" } } }
     - { from: 7, de: "Elija, der Tischbiter, und Elischa, sein Jünger, und der Chor der Propheten sagten: Sie ist die Mutter des Gebieters.", fix: { cop: { "ⲥ ⲃⲓⲧⲏⲥ": "ⲥⲃⲓⲧⲏⲥ", "ⲫⲏ ⲧⲏⲥ": "ⲫⲏⲧⲏⲥ" } } }
     - { from: 8, de: "Der Apostel Thomas, den man Didymus nennt, gab Zeugnis für sie, als sie emporgetragen wurde.", fix: { cop: { "ⲡⲟⲥ ⲧⲟⲗⲟⲥ": "ⲡⲟⲥⲧⲟⲗⲟⲥ" } } }
-    - { from: 9, de: "Siehe, Emmanuel sandte Gabriel zu ihr, den Engel des Jubels, der unsere Gebete emporträgt.", fix: { cop: { "ⲁⲅ ⲅⲉⲗⲟⲥ": "ⲁⲅⲅⲉⲗⲟⲥ" } } }
+    - { from: 9, de: "Siehe, Immanuel sandte Gabriel zu ihr, den Engel des Jubels, der unsere Gebete emporträgt.", fix: { cop: { "ⲁⲅ ⲅⲉⲗⲟⲥ": "ⲁⲅⲅⲉⲗⲟⲥ" } } }
     - { from: 10, de: "Er trat bei ihr ein und grüßte sie mit der Botschaft von der Geburt Christi, den sie als Jungfrau gebar." }
     - { from: 11, de: "Alle Völker und alle Stämme und die an allen Orten wohnen, verherrlichen dich allezeit mit allem Lobpreis als Gottesgebärerin," }
     - { from: 12, de: "Maria, Tochter Joachims, die höher ist als die Cherubim und der Wagen der Seraphim an den unerschütterlichen Orten." }

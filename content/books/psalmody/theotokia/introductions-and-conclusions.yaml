@@ -47,7 +47,7 @@ psalmody/theotokia/adam-conclusion:
   title: { de: "Schluss der Adam-Theotokien (Nek nai)", ar: "ختام الثيؤطوكيات الآدام (مراحمك يا إلهي)", en: "Conclusion of the Adam Theotokias (Nek nai)" }
   source: copticio:tasbeha/adam-theotokias-conclusion
   rows:
-    - { speaker: people, from: 1, de: "Die Erweise deines Erbarmens, o mein Gott, sind nicht zu zählen, und überaus groß ist deine Barmherzigkeit." }
+    - { speaker: people, from: 1, de: "Deine Erbarmungen, o mein Gott, sind ohne Zahl, und überaus reich ist deine Barmherzigkeit." }
     - { from: 2, de: "Die Tropfen des Regens sind alle bei dir gezählt, und auch der Sand des Meeres liegt vor deinen Augen." }
     - { from: 3, de: "Wie viel mehr die Sünden meiner Seele, die offen vor dir liegen, mein Herr!" }
     - { from: 4, de: "Der Sünden, die ich begangen habe, mein Herr, gedenke nicht, und achte nicht auf meine Missetaten." }
@@ -60,8 +60,8 @@ psalmody/theotokia/adam-conclusion:
     - { from: 11, de: "Dieser gedenkst du, o unser Gebieter Christus. Sei in unserer Mitte, rufe und sprich:" }
     - { from: 12, de: "„Meinen Frieden gebe ich euch, den Frieden meines Vaters lasse ich bei euch.“" }
     - { from: 13, de: "O König des Friedens, gib uns deinen Frieden, festige für uns deinen Frieden und vergib uns unsere Sünden." }
-    - { from: 14, de: "Zerstreue die Feinde der Kirche und umgib sie mit einer Mauer, dass sie nicht wanke in Ewigkeit." }
-    - { from: 15, de: "Emmanuel, unser Gott, ist jetzt in unserer Mitte, in der Herrlichkeit seines Vaters und mit dem Heiligen Geist." }
+    - { from: 14, de: "Zerstreue die Feinde der Kirche und umgib sie mit einer Mauer, dass sie in Ewigkeit nicht wanke." }
+    - { from: 15, de: "Immanuel, unser Gott, ist jetzt in unserer Mitte, in der Herrlichkeit seines Vaters und mit dem Heiligen Geist." }
     - { from: 16, de: "Er segne uns alle, reinige unsere Herzen und heile die Krankheiten unserer Seelen und unserer Leiber." }
     - { from: 17, de: "Wir beten dich an, o Christus, mit deinem guten Vater und dem Heiligen Geist, denn du {come} und hast uns erlöst.", fix: { cop: { "(ⲁⲕⲧⲱⲛⲕ/ ⲁⲕⲓ̀)": "{come}" }, ar: { "(قمت/أتيت)": "{come}", "إبيك": "أبيك" } } }
 
@@ -69,16 +69,16 @@ psalmody/theotokia/watos-conclusion:
   title: { de: "Schluss der Watos-Theotokien (O Penschois)", ar: "ختام الثيؤطوكيات الواطس (يا ربنا يسوع المسيح)", en: "Conclusion of the Watos Theotokias (O Penchois)" }
   source: copticio:tasbeha/watos-theotokias-conclusion
   rows:
-    - { speaker: people, from: 1, de: "O unser Herr Jesus Christus, der du die Sünde der Welt hinwegnimmst, zähle auch uns zu deinen Lämmern, die zu deiner Rechten stehen." }
-    - { from: 2, de: "Wenn du kommst bei deiner zweiten, furchterregenden Ankunft, lass uns nicht mit Zittern hören: „Ich kenne euch nicht.“" }
-    - { from: 3, de: "Lass uns vielmehr würdig sein, die freudenvolle Stimme deiner Barmherzigkeit zu hören, die ruft und spricht:" }
+    - { speaker: people, from: 1, de: "Unser Herr Jesus Christus, der du die Sünde der Welt trägst, zähle auch uns zu deinen Schafen, die zu deiner Rechten sind." }
+    - { from: 2, de: "Wenn du kommst bei deiner furchtbaren Wiederkunft, lass uns nicht mit Zittern hören: Ich kenne euch nicht." }
+    - { from: 3, de: "Lass uns vielmehr würdig sein, die freudenvolle Stimme deiner Barmherzigkeit zu hören, die ruft:" }
     - { from: 4, de: "„Kommt zu mir, ihr Gesegneten meines Vaters, erbt das Leben, das in Ewigkeit bleibt.“" }
     - { from: 5, de: "Die Märtyrer werden kommen und ihre Qualen tragen; die Gerechten werden kommen und ihre Tugenden tragen." }
-    - { from: 6, de: "Der Sohn Gottes wird kommen in seiner und seines Vaters Herrlichkeit, und er wird jedem nach den Werken geben, die er getan hat." }
-    - { from: 7, de: "O Christus, Wort des Vaters, einziggeborener Gott, gib uns deinen Frieden, der voll aller Freude ist." }
+    - { from: 6, de: "Der Sohn Gottes wird kommen in seiner und seines Vaters Herrlichkeit und jedem nach seinen Werken vergelten." }
+    - { from: 7, de: "Christus, Wort des Vaters, einziggeborener Gott, gib uns deinen Frieden, der voll aller Freude ist." }
     - { from: 8, de: "Wie du ihn deinen heiligen Aposteln gegeben hast, so sprich auch zu uns wie zu ihnen: „Meinen Frieden gebe ich euch." }
     - { from: 9, de: "Meinen Frieden, den ich von meinem Vater empfangen habe, lasse ich bei euch, von nun an und in Ewigkeit.“" }
-    - { from: 10, de: "O Engel dieses Tages, der du mit diesem Lobgesang zur Höhe fliegst, gedenke unser vor dem Herrn, dass er uns unsere Sünden vergebe." }
-    - { from: 11, de: "Heile die Kranken; den Entschlafenen, o Herr, gib Ruhe; unseren Brüdern in jeder Bedrängnis, mein Herr, hilf, und uns mit ihnen.", fix: { ar: { "وأخواتنا": "وإخوتنا" } } }
-    - { from: 12, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lobpreis in unserem Mund." }
-    - { from: 13, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie." }
+    - { from: 10, de: "Engel dieses Tages, der du mit diesem Lobgesang zur Höhe fliegst, gedenke unser vor dem Herrn, dass er uns unsere Sünden vergebe." }
+    - { from: 11, de: "Heile die Kranken; den Entschlafenen, o Herr, gib Ruhe; unseren Brüdern in jeder Bedrängnis, mein Herr, hilf, und uns mit ihnen.", fix: { ar: { "وأخواتنا": "وإخوتنا" } }, note: "The occasional prayer has another Arabic wording." }
+    - { from: 12, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lob in unserem Mund." }
+    - { from: 13, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie.", note: "Elsewhere the stanza continues a sentence." }

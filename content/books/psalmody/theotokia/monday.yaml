@@ -42,7 +42,7 @@ psalmody/theotokia/monday/part-4:
   title: { de: "Montagstheotokie, 4. Teil", ar: "ثيؤطوكية الاثنين، القطعة الرابعة", en: "Monday Theotokia, part 4" }
   source: copticio:tasbeha/monday-theotokia
   rows:
-    - { speaker: people, from: 14, de: "Mit prophetischen Augen schaute das Geheimnis Emmanuels" }
+    - { speaker: people, from: 14, de: "Mit prophetischen Augen schaute das Geheimnis Immanuels" }
     - { from: 15, de: "Jesaja, der große Prophet. Darum rief er und sprach:" }
     - { from: 16, de: "„Ein Kind ist uns geboren, ein Sohn ist uns gegeben, dessen Herrschaft auf seiner Schulter ruht:" }
     - { from: 17, de: "Gott, der Starke, der Machthaber, und der Engel des großen Ratschlusses.“" }
@@ -71,7 +71,7 @@ psalmody/theotokia/monday/part-7:
   title: { de: "Montagstheotokie, 7. Teil", ar: "ثيؤطوكية الاثنين، القطعة السابعة", en: "Monday Theotokia, part 7" }
   source: copticio:tasbeha/monday-theotokia
   rows:
-    - { speaker: people, from: 31, de: "Sei gegrüßt, Bethlehem, Stadt der Propheten, in der Christus geboren wurde, der zweite Adam," }
+    - { speaker: people, from: 31, de: "Sei gegrüßt, Betlehem, Stadt der Propheten, in der Christus geboren wurde, der zweite Adam," }
     - { from: 32, de: "um Adam, den ersten Menschen, der von der Erde ist, ins Paradies zurückzuführen", fix: { cop: { "ⲛ̀ⲧⲉϥⲧⲁⲑⲥⲟ": "ⲛ̀ⲧⲉϥⲧⲁⲥⲑⲟ" } } }
     - { from: 33, de: "und das Urteil des Todes aufzuheben: „Adam, du bist Erde, und zur Erde wirst du zurückkehren.“" }
     - { from: 34, de: "Denn wo die Sünde groß geworden ist, da ist die Gnade Christi noch viel größer geworden." }
@@ -97,11 +97,11 @@ psalmody/theotokia/monday/part-9:
     - { from: 46, de: "Der Heilige Geist erwachte in David: „Steh auf und singe, denn das Licht ist aufgestrahlt.“" }
     - { from: 47, de: "Da stand David auf, der heilige Sänger, und nahm seine geistliche Harfe." }
     - { from: 48, de: "Er ging in die Kirche, das Haus der Engel, lobte und besang die Heilige Dreifaltigkeit:" }
-    - { from: 49, de: "„In deinem Licht, o Herr, werden wir das Licht schauen. Dein Erbarmen komme zu denen, die dich kennen.“" }
+    - { from: 49, de: "„In deinem Licht, o Herr, werden wir das Licht schauen. Dein Erbarmen komme zu denen, die dich kennen.“", note: "Here the stanza is quoted as David’s song." }
     - { from: 50, de: "O wahres Licht, das jeden Menschen erleuchtet, der in die Welt kommt:" }
     - { from: 51, de: "Du bist in deiner Menschenliebe in die Welt gekommen, und die ganze Schöpfung jubelte über dein Kommen." }
-    - { from: 52, de: "Du hast Adam von der Verführung erlöst und Eva aus den Wehen des Todes befreit." }
-    - { from: 53, de: "Du hast uns den Geist der Sohnschaft gegeben. Wir loben und preisen dich mit deinen Engeln." }
+    - { from: 52, de: "Du hast Adam von der Verführung erlöst und Eva aus den Wehen des Todes befreit.", note: "The Agpeya’s Arabic adds “our father” and “our mother”." }
+    - { from: 53, de: "Du hast uns den Geist der Kindschaft gegeben; wir loben und preisen dich mit deinen Engeln." }
     - include: psalmody/theotokia/monday/refrain
 
 psalmody/theotokia/monday/lobsh:

@@ -9,14 +9,14 @@ psalmody/theotokia/sunday/first-refrain:
 psalmody/theotokia/we-also-pray:
   source: copticio:tasbeha/sunday-theotokia-part-1
   rows:
-    - { from: 8, de: "Auch wir flehen, dass wir durch deine Fürsprache Erbarmen erlangen beim Menschenliebenden." }
+    - { from: 8, de: "Und auch wir bitten, dass wir auf deine Fürsprache Erbarmen erlangen bei dem Menschenliebenden." }
 
 psalmody/theotokia/sunday/second-refrain:
   source: copticio:tasbeha/sunday-theotokia-part-1
   rows:
     - { from: 13, de: "Darum erheben wir dich, wie es dir gebührt, mit prophetischen Lobgesängen." }
     - { from: 14, de: "Denn Ehrenvolles hat man von dir gesagt, du heilige Stadt des großen Königs." }
-    - { from: 15, de: "Wir bitten und flehen, dass wir durch deine Fürsprache Erbarmen erlangen beim Menschenliebenden." }
+    - { from: 15, de: "Wir bitten und flehen, dass wir auf deine Fürsprache Erbarmen erlangen bei dem Menschenliebenden." }
 
 psalmody/theotokia/monday/refrain:
   source: copticio:tasbeha/monday-theotokia
@@ -26,7 +26,7 @@ psalmody/theotokia/monday/refrain:
 psalmody/theotokia/tuesday/refrain:
   source: copticio:tasbeha/tuesday-theotokia
   rows:
-    - { from: 6, de: "Denn nach seinem Willen und nach dem Wohlgefallen seines Vaters und des Heiligen Geistes ist er gekommen und hat uns erlöst." }
+    - { from: 6, de: "Denn nach seinem Willen und dem Wohlgefallen seines Vaters und des Heiligen Geistes ist er gekommen und hat uns erlöst." }
 
 psalmody/theotokia/wednesday/refrain:
   source: copticio:tasbeha/wednesday-theotokia
@@ -51,7 +51,7 @@ psalmody/theotokia/saturday/refrain:
 psalmody/theotokia/hail-true-queen:
   source: copticio:tasbeha/wednesday-theotokia-lobsh
   rows:
-    - { from: 9, de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Emmanuel geboren." }
+    - { from: 9, de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
 
 psalmody/theotokia/remember-us:
   source: copticio:tasbeha/wednesday-theotokia-lobsh

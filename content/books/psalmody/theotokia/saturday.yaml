@@ -70,7 +70,7 @@ psalmody/theotokia/saturday/part-7:
   source: copticio:tasbeha/saturday-theotokia
   rows:
     - { speaker: people, from: 29, de: "Man nannte dich Mutter Gottes, des wahren Königs. Nachdem du ihn geboren hattest, bist du auf wunderbare Weise Jungfrau geblieben." }
-    - { from: 30, de: "Emmanuel ist es, den du geboren hast; darum hat er dich unversehrt bewahrt, und deine Jungfräulichkeit blieb versiegelt." }
+    - { from: 30, de: "Immanuel ist es, den du geboren hast; darum hat er dich unversehrt bewahrt, und deine Jungfräulichkeit blieb versiegelt." }
     - include: psalmody/theotokia/saturday/refrain
 
 psalmody/theotokia/saturday/part-8:
@@ -87,7 +87,7 @@ psalmody/theotokia/saturday/part-9:
   source: copticio:tasbeha/saturday-theotokia
   rows:
     - { speaker: people, from: 38, de: "Siehe, der Herr ist aus dir hervorgegangen, o Gesegnete und Vollkommene, um in seiner großen Barmherzigkeit die Welt zu retten, die er geschaffen hat." }
-    - { from: 39, de: "Wir loben ihn, verherrlichen ihn und erheben ihn über alles als den Guten und Menschenliebenden. Erbarme dich unser nach deinem großen Erbarmen." }
+    - { from: 39, de: "Wir loben ihn, wir verherrlichen ihn und erheben ihn über alles. Als Guter und Menschenliebender erbarme dich unser nach deinem großen Erbarmen." }
     - include: psalmody/theotokia/saturday/refrain
 
 psalmody/theotokia/saturday/lobsh:
@@ -102,7 +102,7 @@ psalmody/theotokia/saturday/first-sherat:
   rows:
     - { speaker: people, from: 2, de: "Sei gegrüßt, du Gnadenvolle, unbefleckte Jungfrau, erwähltes Gefäß des ganzen Erdkreises," }
     - { from: 3, de: "du unauslöschliche Lampe, Stolz der Jungfräulichkeit, unzerstörbarer Tempel und Zepter des Glaubens." }
-    - { from: 4, de: "Bitte den, den du geboren hast, unseren guten Erlöser, dass er diese Mühsale von uns nehme und seinen Frieden für uns festige." }
+    - { from: 4, de: "Bitte den, den du geboren hast, unseren guten Erlöser, dass er diese Mühen von uns nehme und uns seinen Frieden festige." }
     - { from: 5, de: "Sei gegrüßt, du Gnadenvolle, reiner Leuchter, der die Lampe getragen hat, das Feuer der Gottheit." }
     - { from: 6, de: "Sei gegrüßt, du Hoffnung des Heils für den ganzen Erdkreis; denn um deinetwillen wurden wir frei vom Fluch Evas." }
     - { from: 7, de: "Um deinetwillen wurden wir auch zur Wohnung des Heiligen Geistes, der über dich kam und dich heiligte." }

@@ -128,7 +128,7 @@ psalmody/theotokia/sunday/part-6:
     - { from: 7, de: "In jenem brachte man den erlesenen Weihrauch dar vor dem Heiligtum.", fix: { ar: { "الأقدس": "الأقداس" } } }
     - { from: 8, de: "Dort nahm Gott die Sünden des Volkes hinweg durch das Brandopfer und den Duft des Weihrauchs." }
     - { from: 9, de: "Auch du, Maria, hast in deinem Schoß den Unsichtbaren getragen, das Wort des Vaters." }
-    - { from: 10, de: "Er hat sich selbst am Kreuz als wohlgefälliges Opfer dargebracht für das Heil unseres Geschlechts." }
+    - { from: 10, de: "Er hat sich selbst als wohlgefälliges Opfer am Kreuz dargebracht, für das Heil unseres Geschlechts." }
     - include: psalmody/theotokia/sunday/second-refrain
 
 psalmody/theotokia/sunday/gospel:
@@ -175,7 +175,7 @@ psalmody/theotokia/sunday/part-8:
     - { from: 4, de: "Er hat Fleisch angenommen aus dem Heiligen Geist und aus Maria, der heiligen Braut." }
     - { from: 5, de: "Er hat unsere Trauer und all unsere Bedrängnis in Herzensfreude und lauter Jubel verwandelt." }
     - { from: 6, de: "Lasst uns ihn anbeten und seiner Mutter Maria singen, der schönen Taube,", fix: { cop: { "Ⲙⲁⲣⲉⲛⲟⲩϣⲧ": "Ⲙⲁⲣⲉⲛⲟⲩⲱϣⲧ" } } }
-    - { from: 7, de: "und mit jubelnder Stimme rufen: Sei gegrüßt, Maria, Mutter Emmanuels." }
+    - { from: 7, de: "und mit jubelnder Stimme rufen: Sei gegrüßt, Maria, Mutter Immanuels." }
     - { from: 8, de: "Sei gegrüßt, Maria, Erlösung unseres Vaters Adam. Sei gegrüßt, Mutter dessen, der unsere Zuflucht ist. Sei gegrüßt, Jubel Evas. Sei gegrüßt, Wonne der Geschlechter." }
     - { from: 9, de: "Sei gegrüßt, Maria, Freude Abels, des Gerechten. Sei gegrüßt, wahre Jungfrau. Sei gegrüßt, Rettung Noahs. Sei gegrüßt, du Unbefleckte und Keusche." }
     - { from: 10, de: "Sei gegrüßt, Maria, Gnade Abrahams. Sei gegrüßt, unverwelklicher Kranz. Sei gegrüßt, Erlösung Isaaks, des Heiligen. Sei gegrüßt, Mutter des Heiligen." }
@@ -278,13 +278,13 @@ psalmody/theotokia/sunday/part-15:
     - { from: 6, de: "Sie deuteten den Sühnedeckel auf die Jungfrau: Siehe, die Cherubim der Herrlichkeit überschatten sie." }
     - { from: 7, de: "Sie deuteten den goldenen Krug auf die Jungfrau und sein Maß Manna auf unseren Erlöser." }
     - { from: 8, de: "Sie deuteten den goldenen Leuchter auf die Kirche und seine sieben Lampen auf die sieben Ordnungen." }
-    - { from: 9, de: "Sie deuteten das goldene Weihrauchgefäß auf die Jungfrau und seinen Zimt auf Emmanuel." }
+    - { from: 9, de: "Sie deuteten das goldene Weihrauchgefäß auf die Jungfrau und seinen Zimt auf Immanuel." }
     - { from: 10, de: "Sie deuteten die duftende Blume auf Maria, die Königin, und ihren erlesenen Duft auf ihre Jungfräulichkeit." }
     - { from: 11, de: "Sie deuteten den Stab Aarons auf das Holz des Kreuzes, an das mein Herr geschlagen wurde, um uns zu erlösen." }
     - { from: 12, de: "Sie deuteten den goldenen Tisch auf den Altar und das Schaubrot auf den Leib des Herrn." }
     - { from: 13, de: "Sie deuteten den Hohenpriester auf unseren Erlöser, das wahre Opfer zur Vergebung der Sünden." }
-    - { from: 14, de: "Er hat sich selbst am Kreuz als wohlgefälliges Opfer dargebracht für das Heil unseres Geschlechts." }
-    - { from: 15, de: "Sein guter Vater roch seinen Duft zur Zeit des Abends auf Golgota." }
+    - { from: 14, de: "Er hat sich selbst als wohlgefälliges Opfer am Kreuz dargebracht, für das Heil unseres Geschlechts." }
+    - { from: 15, de: "Sein guter Vater nahm seinen Duft wahr zur Zeit des Abends auf Golgota." }
     - { from: 16, de: "Er öffnete die Tür des Paradieses und führte Adam wieder in seinen ersten Stand zurück." }
     - { from: 17, de: "Durch Maria, die Tochter Joachims, haben wir das wahre Opfer zur Vergebung der Sünden erkannt." }
     - include: psalmody/theotokia/we-also-pray

@@ -31,7 +31,7 @@ psalmody/theotokia/thursday/part-2:
     - { from: 8, de: "der über unser Geschlecht gekommen war durch die Übertretung, in die die Frau fiel, als sie von der Frucht des Baumes aß." }
     - { from: 9, de: "Um Evas willen wurde die Tür des Paradieses verschlossen; durch die Jungfrau Maria wurde sie uns wieder geöffnet." }
     - { from: 10, de: "Wir wurden gewürdigt, vom Baum des Lebens zu essen: Das ist der Leib Gottes und sein wahres Blut." }
-    - { from: 11, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt; er ist gekommen und hat uns erlöst." }
+    - { from: 11, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt, ist gekommen und hat uns erlöst." }
     - include: psalmody/theotokia/thursday/refrain
 
 psalmody/theotokia/thursday/part-3:
@@ -43,7 +43,7 @@ psalmody/theotokia/thursday/part-3:
     - { from: 16, de: "eben dieser Eine wurde auch dem Leib nach geboren, ohne Veränderung und ohne Wandlung, aus seiner Mutter allein." }
     - { from: 17, de: "Und auch nachdem sie ihn geboren hatte, löste er ihre Jungfräulichkeit nicht; dadurch offenbarte er, dass sie Gottesgebärerin ist." }
     - { from: 18, de: "O Tiefe des Reichtums und der Weisheit Gottes! Denn der Schoß, der unter das Urteil gefallen war und Kinder mit Schmerzen gebar," }
-    - { from: 19, de: "wurde zu einer Quelle der Unsterblichkeit. Sie gebar uns Emmanuel ohne Samen eines Mannes, und er hob das Verderben unseres Geschlechts auf." }
+    - { from: 19, de: "wurde zu einer Quelle der Unsterblichkeit. Sie gebar uns Immanuel ohne Samen eines Mannes, und er hob das Verderben unseres Geschlechts auf." }
     - { from: 20, de: "Zu ihm lasst uns rufen und sprechen: „Ehre sei dir, du Unfassbarer, guter Menschenliebender, Erlöser unserer Seelen.“ Er ist gekommen und hat uns erlöst." }
     - include: psalmody/theotokia/thursday/refrain
 
@@ -54,7 +54,7 @@ psalmody/theotokia/thursday/part-4:
     - { speaker: people, from: 23, de: "O welche Ehre der Empfängnis im jungfräulichen Schoß, der Gott gebar! Sie geschah ohne Samen; das bezeugte der Engel," }
     - { from: 24, de: "als er Josef erschien und so sprach: „Denn der, den sie gebären wird, ist aus dem Heiligen Geist.“", fix: { cop: { "Ⲟⲩⲡ̀ⲛⲁⲩⲙⲁ": "Ⲟⲩⲡ̀ⲛⲉⲩⲙⲁ" } } }
     - { from: 25, de: "Und weil das Wort des Vaters kam und ohne Veränderung aus ihr Fleisch annahm und sie ihn gebar, fügte er noch dies hinzu und sprach:" }
-    - { from: 26, de: "„Sie wird einen Sohn gebären, und man wird ihm den Namen Emmanuel geben, das heißt übersetzt: Gott mit uns.“" }
+    - { from: 26, de: "„Sie wird einen Sohn gebären, und man wird ihm den Namen Immanuel geben, das heißt übersetzt: Gott mit uns.“" }
     - { from: 27, de: "Und weiter: „Du sollst ihm den Namen Jesus geben; er ist es, der sein Volk von seinen Missetaten retten wird.“" }
     - { from: 28, de: "Wenn wir nun sein Volk sind, wird er uns mit Macht retten und unsere Missetaten vergeben. Lasst uns ihn mit Gewissheit erkennen:" }
     - { from: 29, de: "Er ist in Wahrheit Gott und ist ohne Veränderung Mensch geworden. Ihm gebührt die Herrlichkeit von nun an und in Ewigkeit." }
@@ -79,7 +79,7 @@ psalmody/theotokia/thursday/part-6:
   rows:
     - { speaker: people, from: 41, de: "O großes Wunder: Sie, die die Rippe aus der Seite Adams auf sich nahm, aus der eine Frau gebildet wurde,", fix: { ar: { "أدم": "آدم" } } }
     - { from: 42, de: "gab den ganzen Teig der Menschheit vollkommen Gott, dem Schöpfer und Wort des Vaters." }
-    - { from: 43, de: "Dieser nahm ohne Veränderung aus ihr Fleisch an. Sie gebar ihn als Menschen, und man gab ihm den Namen Emmanuel." }
+    - { from: 43, de: "Dieser nahm ohne Veränderung aus ihr Fleisch an. Sie gebar ihn als Menschen, und man gab ihm den Namen Immanuel." }
     - { from: 44, de: "Auch zu ihr lasst uns allezeit flehen als zur Gottesgebärerin, dass sie für uns eintrete vor ihrem geliebten Sohn." }
     - { from: 45, de: "Denn sie ist hoch geehrt bei allen Heiligen: bei den Patriarchen, weil sie ihnen den brachte, den sie erwarteten;" }
     - { from: 46, de: "ebenso bei den Propheten, die auf vielerlei Weise und in vielen Bildern von ihm weissagten, dass er kommen und uns erlösen werde;" }
@@ -95,21 +95,21 @@ psalmody/theotokia/thursday/part-7:
     - { speaker: people, from: 52, de: "Der Herr hat David in Wahrheit geschworen und wird es nicht widerrufen: „Von der Frucht deines Leibes will ich einen auf deinen Thron setzen.“" }
     - { from: 53, de: "Als nun der Gerechte im Herzen gewiss war, dass Christus dem Fleisch nach aus ihm geboren würde, suchte er mit Sorgfalt" }
     - { from: 54, de: "eine Wohnung zu finden für den Herrn, Gott, das Wort; und dies vollbrachte er mit großer Wachsamkeit.", fix: { ar: { "بسر": "بسهر" } } }
-    - { from: 55, de: "Und sogleich rief er im Geist und sprach: „Wir haben von ihr gehört in Efrata“, das ist Bethlehem," }
-    - { from: 56, de: "der Ort, an dem Emmanuel, unser Gott, dem Fleisch nach geboren werden wollte um unseres Heiles willen," }
-    - { from: 57, de: "wie auch der Prophet Micha gesagt hat: „Und auch du, Bethlehem, Land Efrata," }
+    - { from: 55, de: "Und sogleich rief er im Geist und sprach: „Wir haben von ihr gehört in Efrata“, das ist Betlehem," }
+    - { from: 56, de: "der Ort, an dem Immanuel, unser Gott, dem Fleisch nach geboren werden wollte um unseres Heiles willen," }
+    - { from: 57, de: "wie auch der Prophet Micha gesagt hat: „Und auch du, Betlehem, Land Efrata," }
     - { from: 58, de: "bist nicht gering unter den Fürstentümern Judas; denn aus dir wird ein Fürst hervorgehen, der mein Volk Israel weiden wird.“" }
     - { from: 59, de: "O welcher Einklang dieser Propheten, die gemeinsam in diesem einen Geist vom Kommen Christi geweissagt haben!", fix: { ar: { "مجيئ": "مجيء" } } }
-    - { from: 60, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
+    - { from: 60, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
     - include: psalmody/theotokia/thursday/refrain
 
 psalmody/theotokia/thursday/part-8:
   title: { de: "Donnerstagstheotokie, 8. Teil", ar: "ثيؤطوكية الخميس، القطعة الثامنة", en: "Thursday Theotokia, part 8" }
   source: copticio:tasbeha/thursday-theotokia
   rows:
-    - { speaker: people, from: 63, de: "Als der Eine aus der Dreifaltigkeit, wesensgleich mit dem Vater, unsere Erniedrigung und unsere bittere Knechtschaft sah," }
+    - { speaker: people, from: 63, de: "Als der Eine aus der Dreifaltigkeit, der dem Vater wesensgleich ist, unsere Niedrigkeit und unsere bittere Knechtschaft sah," }
     - { from: 64, de: "neigte er die Himmel der Himmel, kam in den Schoß der Jungfrau und wurde Mensch wie wir, allein die Sünde ausgenommen." }
-    - { from: 65, de: "Als er in Bethlehem geboren wurde nach den Stimmen der Propheten, hat er uns gerettet und erlöst, denn wir sind sein Volk.", fix: { ar: { "أنقدنا": "أنقذنا" } } }
+    - { from: 65, de: "Als er in Betlehem geboren wurde, nach den Stimmen der Propheten, hat er uns gerettet und erlöst, denn wir sind sein Volk.", fix: { ar: { "أنقدنا": "أنقذنا" } } }
     - include: psalmody/theotokia/thursday/refrain
 
 psalmody/theotokia/thursday/part-9:

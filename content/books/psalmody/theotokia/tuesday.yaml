@@ -91,7 +91,7 @@ psalmody/theotokia/tuesday/part-7:
   title: { de: "Dienstagstheotokie, 7. Teil", ar: "ثيؤطوكية الثلاثاء، القطعة السابعة", en: "Tuesday Theotokia, part 7" }
   source: copticio:tasbeha/tuesday-theotokia
   rows:
-    - { speaker: people, from: 53, de: "Du, Mutter des Lichts, ehrwürdige Gottesgebärerin, hast das Wort getragen, das nichts umfassen kann." }
+    - { speaker: people, from: 53, de: "Du, Mutter des Lichts, ehrwürdige Gottesgebärerin, hast das unfassbare Wort getragen." }
     - { from: 54, de: "Nachdem du ihn geboren hattest, bist du Jungfrau geblieben. Mit Lobgesängen und Lobpreisungen erheben wir dich." }
     - include: psalmody/theotokia/tuesday/refrain
 

@@ -99,6 +99,6 @@ psalmody/theotokia/wednesday/lobsh:
     - { from: 5, de: "Gesegnet bist du und vollkommen, o du, die alle Gnade gefunden hat vor dem König der Herrlichkeit, unserem wahren Gott." }
     - { from: 6, de: "Du wurdest aller Ehre würdig, mehr als alle auf der Erde, denn das Wort des Vaters kam und nahm Fleisch an aus dir." }
     - { from: 7, de: "Und er wandelte mit den Menschen als der Menschenliebende und Barmherzige, bis er unsere Seelen erlöste durch seine heilige Ankunft." }
-    - { from: 8, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt; er ist gekommen und hat uns erlöst." }
+    - { from: 8, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt, ist gekommen und hat uns erlöst." }
     - include: psalmody/theotokia/hail-true-queen
     - include: psalmody/theotokia/remember-us
