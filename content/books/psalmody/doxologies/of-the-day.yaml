@@ -1,0 +1,95 @@
+conditions:
+  # The monthly 29th keeps the Annunciation, Nativity and Resurrection together, except in their own months.
+  three-feasts-day: monthly-29th and not date:04-29 and not date:07-29
+  nativity-doxology-day: word:born and not nativity-paramoun and not circumcision
+
+psalmody/doxologies-of-the-day:
+  title: { de: "Doxologien", ar: "الذكصولوجيات", en: "Doxologies" }
+  rows:
+    - { include: psalmody/doxologies/introduction, when: "not in:midnight" }
+    - { include: psalmody/doxologies/annunciation, when: annunciation or three-feasts-day }
+    - { include: psalmody/doxologies/nayrouz, when: nayrouz or nayrouz-season }
+    - { include: psalmody/doxologies/cross, when: cross }
+    - { include: psalmody/doxologies/kiahk-1, when: "tune:kiahk" }
+    - { include: psalmody/doxologies/kiahk-2, when: "tune:kiahk" }
+    - { include: psalmody/doxologies/kiahk-3, when: "tune:kiahk" }
+    - { include: psalmody/doxologies/kiahk-4, when: "tune:kiahk" }
+    - { include: psalmody/doxologies/kiahk-5, when: "tune:kiahk" }
+    - { include: psalmody/doxologies/kiahk-6, when: "tune:kiahk" }
+    - { include: psalmody/doxologies/nativity-paramoun, when: nativity-paramoun }
+    - { include: psalmody/doxologies/nativity, when: nativity-doxology-day or three-feasts-day }
+    - { include: psalmody/doxologies/nativity-2, when: nativity-doxology-day, open: never }
+    - { include: psalmody/doxologies/circumcision, when: circumcision }
+    - { include: psalmody/doxologies/theophany-paramoun, when: theophany-paramoun }
+    - { include: psalmody/doxologies/theophany, when: theophany or theophany-second-day }
+    - { include: psalmody/doxologies/cana, when: cana }
+    - { include: psalmody/doxologies/presentation, when: presentation }
+    - { include: psalmody/doxologies/jonah, when: jonah-fast or jonah-feast }
+    - { include: psalmody/doxologies/lent-1, when: "lent-weekend and tune:lenten" }
+    - { include: psalmody/doxologies/lent-2, when: "great-lent and not weekend and tune:lenten" }
+    - { include: psalmody/doxologies/lent-3, when: "lent-weekend and tune:lenten", open: never }
+    - { include: psalmody/doxologies/lent-4, when: "great-lent and not weekend and tune:lenten", open: never }
+    - { include: psalmody/doxologies/lent-5, when: "lent-weekend and tune:lenten", open: never }
+    - { include: psalmody/doxologies/lazarus-saturday, when: lazarus-saturday }
+    - { include: psalmody/doxologies/palm-sunday, when: palm-sunday }
+    - { include: psalmody/doxologies/resurrection, when: holy-fifty or three-feasts-day, open: "not easter:39..49" }
+    - { include: psalmody/doxologies/resurrection-2, when: holy-fifty, open: "not easter:39..49" }
+    - { include: psalmody/doxologies/thomas-sunday, when: thomas-sunday }
+    - { include: psalmody/doxologies/entry-egypt, when: entry-egypt }
+    - { include: psalmody/doxologies/ascension, when: "easter:39..48" }
+    - { include: psalmody/doxologies/pentecost, when: pentecost }
+    - { include: psalmody/doxologies/transfiguration, when: transfiguration }
+    - link: psalmody/doxologies/seasons
+    - choose:
+        - { include: psalmody/doxologies/st-mary-midnight, when: "in:midnight" }
+        - { include: psalmody/doxologies/st-mary-matins, when: "in:matins" }
+        - { include: psalmody/doxologies/st-mary-vespers }
+    - choose:
+        - { include: psalmody/doxologies/michael-resurrection, when: holy-fifty }
+        - { include: psalmody/doxologies/michael }
+    - { include: psalmody/doxologies/gabriel, open: st-gabriel }
+    - { include: psalmody/doxologies/raphael, open: st-raphael }
+    - { include: psalmody/doxologies/four-creatures, open: four-creatures }
+    - { include: psalmody/doxologies/twenty-four-priests, open: twenty-four-priests }
+    - { include: psalmody/doxologies/heavenly-hosts, open: never }
+    - { include: psalmody/doxologies/st-john-the-baptist, open: st-john-the-baptist }
+    - { include: psalmody/doxologies/st-john-the-baptist-2, open: st-john-the-baptist }
+    - { include: psalmody/doxologies/sts-peter-and-paul, open: apostles or apostles-fast }
+    - { include: psalmody/doxologies/apostles, open: apostles or apostles-fast }
+    - { include: psalmody/doxologies/st-john-the-beloved, open: st-john-the-beloved }
+    - include: psalmody/doxologies/st-mark
+    - { include: psalmody/doxologies/st-stephen, open: st-stephen }
+    - { include: psalmody/doxologies/st-george, open: st-george }
+    - { include: psalmody/doxologies/st-george-2, open: never }
+    - { include: psalmody/doxologies/st-theodore, open: st-theodore }
+    - { include: psalmody/doxologies/st-philopater, open: st-philopater }
+    - { include: psalmody/doxologies/st-mina, open: st-mina }
+    - { include: psalmody/doxologies/st-abanoub, open: st-abanoub }
+    - { include: psalmody/doxologies/sts-cosmas-and-damian, open: sts-cosmas-and-damian }
+    - { include: psalmody/doxologies/sts-apakir-and-john, open: sts-apakir-and-john }
+    - { include: psalmody/doxologies/st-demiana, open: st-demiana }
+    - { include: psalmody/doxologies/st-marina, open: st-marina }
+    - { include: psalmody/doxologies/sts-barbara-and-juliana, open: sts-barbara-and-juliana }
+    - { include: psalmody/doxologies/st-anthony, open: st-anthony }
+    - { include: psalmody/doxologies/st-paul-the-hermit, open: st-paul-the-hermit }
+    - { include: psalmody/doxologies/st-macarius, open: st-macarius }
+    - { include: psalmody/doxologies/st-moses, open: st-moses }
+    - { include: psalmody/doxologies/sts-maximus-and-dometius, open: sts-maximus-and-dometius }
+    - { include: psalmody/doxologies/st-bishoy, open: st-bishoy }
+    - { include: psalmody/doxologies/st-john-the-short, open: st-john-the-short }
+    - { include: psalmody/doxologies/st-shenouda, open: st-shenouda }
+    - { include: psalmody/doxologies/st-pachomius, open: st-pachomius }
+    - { include: psalmody/doxologies/st-samuel, open: st-samuel }
+    - { include: psalmody/doxologies/st-karas, open: st-karas }
+    - { include: psalmody/doxologies/st-reweis, open: st-reweis }
+    - { include: psalmody/doxologies/st-athanasius, open: st-athanasius }
+    - { include: psalmody/doxologies/st-kyrillos-the-sixth, open: st-kyrillos-the-sixth }
+    - { include: psalmody/doxologies/patriarch, open: bishop }
+    - { include: psalmody/doxologies/nativity-madih, when: nativity-doxology-day, open: never }
+    - { include: psalmody/doxologies/theophany-madih, when: theophany or theophany-second-day, open: never }
+    - { include: psalmody/doxologies/lent-madih, when: "great-lent and in:vespers or in:evening", open: never }
+    - { include: psalmody/doxologies/palm-sunday-madih, when: palm-sunday, open: never }
+    - { include: psalmody/doxologies/resurrection-madih, when: "easter:0..38", open: never }
+    - include: psalmody/doxologies/conclusion
+    - { rubric: { de: "An Adam-Tagen können diese Verse folgen, wo es Brauch ist.", en: "On Adam days these verses may follow, where that is the custom.", ar: "في الأيام الآدام يمكن أن تقال هذه الأرباع حيث جرت العادة." }, when: "adam and not in:midnight" }
+    - { include: psalmody/doxologies/adam-conclusion, when: "adam and not in:midnight", open: never }
