@@ -121,7 +121,7 @@ euchologion/basil/institution:
     - { from: 16, de: "Denn dies ist mein Leib, der für euch und für viele gebrochen und hingegeben wird zur Vergebung der Sünden. Tut dies zu meinem Gedächtnis.“" }
     - { speaker: people, from: 17, de: "So ist es in Wahrheit. Amen." }
     - { rubric: { de: "Der Priester berührt den Rand des Kelches und bekreuzt ihn dann dreimal.", en: "The priest touches the rim of the chalice, then signs it three times.", ar: "يلمس الكاهن حافة الكأس ثم يرشمها ثلاث مرات." } }
-    - { speaker: priest, from: 18, de: "Ebenso nahm er nach dem Mahl auch den Kelch und mischte ihn aus Wein und Wasser." }
+    - { speaker: priest, from: 18, de: "Ebenso mischte er nach dem Mahl auch den Kelch aus Wein und Wasser." }
     - { from: 19, de: "Er dankte." }
     - { speaker: people, from: 20, de: "Amen." }
     - { speaker: priest, from: 21, de: "Er segnete ihn." }

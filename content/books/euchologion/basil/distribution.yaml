@@ -21,7 +21,7 @@ euchologion/distribution/before-communion:
   rows:
     - { speaker: priest, silent: true, from: 1, de: "Mache uns alle würdig, o unser Gebieter, deinen heiligen Leib und dein kostbares Blut zu empfangen, zur Reinigung unserer Seelen, unserer Leiber und unseres Geistes und zur Vergebung unserer Sünden und Vergehen, damit wir ein Leib und ein Geist mit dir werden.", fix: { ar: { "وطهارة": "طهارة" } } }
     - { silent: true, from: 2, de: "Ehre sei dir mit deinem guten Vater und dem Heiligen Geist in Ewigkeit. Amen." }
-    - { silent: true, from: 3, de: "Löse, erlasse und verzeih uns, o Gott, unsere Verfehlungen, die wir willentlich und die wir unwillentlich begangen haben, die wir wissentlich und die wir unwissentlich begangen haben, die verborgenen und die offenbaren. O Herr, vergib sie uns um deines heiligen Namens willen, der über uns ausgerufen ist." }
+    - { silent: true, from: 3, de: "Löse, vergib und verzeih uns, o Gott, unsere Verfehlungen, die wir willentlich und die wir unwillentlich begangen haben, die wir wissentlich und die wir unwissentlich begangen haben, die verborgenen und die offenbaren. O Herr, vergib sie uns um deines heiligen Namens willen, der über uns ausgerufen ist." }
     - { silent: true, from: 4, de: "Nach deinem Erbarmen, o Herr, und nicht nach unseren Sünden." }
     - { silent: true, from: 5, de: "Du Fürst des Lebens und König der Zeiten, Wort Gottes, des Vaters, unser Herr, Gott und Erlöser Jesus Christus," }
     - { silent: true, from: 6, de: "du wahres Brot, das vom Himmel herabgekommen ist und denen das Leben gibt, die davon empfangen:" }

@@ -34,7 +34,7 @@ euchologion/basil/litany-of-the-fathers:
     d: "coptish:liturgy-st-basil/03-liturgy-of-the-believers/13-litany-of-the-fathers"
   skip: { bishops: "b:2-3,b:14-15,d:2,d:4", duplicate: "b:1,b:13,b:25-26,d:1,d:3,d:6" }
   rows:
-    - { speaker: priest, from: 8, de: "Vor allem gedenke, o Herr, unseres seligen, ehrwürdigen Vaters, des Erzbischofs Anba {pope}.", cop: "Ⲛ̀ϣⲟⲣⲡ ⲙⲉⲛ ⲁⲣⲓⲫ̀ⲙⲉⲩⲓ̀ Ⲡ̀ϭⲟⲓⲥ ⲙ̀ⲡⲉⲛⲙⲁⲕⲁⲣⲓⲟⲥ ⲛ̀ⲓⲱⲧ ⲉⲧⲧⲁⲓⲏⲟⲩⲧ ⲛ̀ⲁⲣⲭⲏⲉ̀ⲡⲓⲥⲕⲟⲡⲟⲥ ⲁⲃⲃⲁ {pope}.", ar: "وَأَوَّلًا اذْكُرْ يَا رَبُّ أَبَانَا الطُّوبَاوِيَّ المُكَرَّمَ رَئِيسَ الأَسَاقِفَةِ البَابَا الأَنْبَا {pope}.", fix: { cop: { "N.": "{pope}." }, ar: { "N.": "{pope}" } } }
+    - { speaker: priest, from: 8, de: "Vor allem gedenke, o Herr, unseres seligen, geehrten Vaters, des Erzbischofs Anba {pope}.", cop: "Ⲛ̀ϣⲟⲣⲡ ⲙⲉⲛ ⲁⲣⲓⲫ̀ⲙⲉⲩⲓ̀ Ⲡ̀ϭⲟⲓⲥ ⲙ̀ⲡⲉⲛⲙⲁⲕⲁⲣⲓⲟⲥ ⲛ̀ⲓⲱⲧ ⲉⲧⲧⲁⲓⲏⲟⲩⲧ ⲛ̀ⲁⲣⲭⲏⲉ̀ⲡⲓⲥⲕⲟⲡⲟⲥ ⲁⲃⲃⲁ {pope}.", ar: "وَأَوَّلًا اذْكُرْ يَا رَبُّ أَبَانَا الطُّوبَاوِيَّ المُكَرَّمَ رَئِيسَ الأَسَاقِفَةِ البَابَا الأَنْبَا {pope}.", fix: { cop: { "N.": "{pope}." }, ar: { "N.": "{pope}" } } }
     - include: euchologion/shared/naming-the-fathers
     - include: euchologion/shared/bidding-for-the-fathers
     - { speaker: priest, copFrom: "b:27", arFrom: "c:1", de: "Und derer, die mit ihm das Wort der Wahrheit recht austeilen.", fix: { cop: { "ⲙ̀ⲡ̀ⲥⲁⲅⲓ": "ⲙ̀ⲡ̀ⲥⲁϫⲓ" } } }
@@ -58,7 +58,7 @@ euchologion/basil/litany-of-mercy:
   sources:
     b: "coptish:liturgy-st-basil/03-liturgy-of-the-believers/15-litany-of-mercy"
   rows:
-    - { speaker: priest, copFrom: 1, arFrom: "b:2", de: "Gedenke, o Herr, dich unser aller insgesamt zu erbarmen.", fix: { ar: { "(": "", ")": "" } } }
+    - { speaker: priest, copFrom: 1, arFrom: "b:2", de: "Gedenke, o Herr, dich unser aller zu erbarmen.", fix: { ar: { "(": "", ")": "" } } }
     - { speaker: people, copFrom: 2, arFrom: "b:3", de: "Erbarme dich unser, o Gott, Vater, Allherrscher." }
 
 euchologion/basil/litany-of-the-place:
@@ -67,8 +67,8 @@ euchologion/basil/litany-of-the-place:
   sources:
     b: "coptish:liturgy-st-basil/03-liturgy-of-the-believers/16-litany-of-the-place"
   rows:
-    - { speaker: priest, copFrom: 1, arFrom: "b:1", de: "Gedenke, o Herr, des Heils dieser deiner heiligen Stätte und aller Stätten und aller Klöster unserer orthodoxen Väter," }
-    - { speaker: deacon, copFrom: 2, arFrom: "b:2", de: "Betet für das Heil der Welt, dieser unserer Stadt und aller Städte, Länder, Inseln und Klöster.", fix: { cop: { "ⲩ̀ⲡⲡⲉⲣ": "ⲩ̀ⲡⲉⲣ" } } }
+    - { speaker: priest, copFrom: 1, arFrom: "b:1", de: "Gedenke, o Herr, des Heils dieses deines heiligen Ortes, aller Orte und aller Klöster unserer orthodoxen Väter," }
+    - { speaker: deacon, copFrom: 2, arFrom: "b:2", de: "Betet für das Heil der Welt und dieser unserer Stadt und aller Städte, Länder, Inseln und Klöster.", fix: { cop: { "ⲩ̀ⲡⲡⲉⲣ": "ⲩ̀ⲡⲉⲣ" } } }
     - { speaker: people, copFrom: 3, arFrom: "b:3", de: "Herr, erbarme dich." }
     - { speaker: priest, copFrom: 4, arFrom: "b:4", de: "und derer, die darin im Glauben an Gott wohnen." }
 
@@ -90,7 +90,7 @@ euchologion/basil/commemoration:
     b: "copticio:liturgy/diptych"
     c: "copticio:liturgy/those-o-lord"
   rows:
-    - { speaker: priest, from: 1, de: "Da es, o Herr, das Gebot deines einziggeborenen Sohnes ist, dass wir am Gedenken deiner Heiligen teilhaben, so würdige dich, o Herr, aller Heiligen zu gedenken, die dir von Anbeginn gefallen haben:" }
+    - { speaker: priest, from: 1, de: "Da es, o Herr, das Gebot deines einziggeborenen Sohnes ist, dass wir am Gedenken deiner Heiligen teilhaben, so gedenke gnädig, o Herr, aller Heiligen, die dir von Anbeginn gefallen haben:" }
     - { from: 2, de: "unserer heiligen Väter, der Patriarchen, der Propheten, der Apostel, der Verkündiger, der Evangelisten, der Märtyrer, der Bekenner und aller Geister der Gerechten, die im Glauben vollendet sind;" }
     - { from: 3, de: "vor allem aber der Heiligen voller Herrlichkeit, der immerwährenden Jungfrau, der heiligen Gottesgebärerin, der heiligen Maria, die in Wahrheit Gott, das Wort, geboren hat;" }
     - { from: 4, de: "und des heiligen Johannes, des Vorläufers, Täufers und Märtyrers, des heiligen Stephanus, des Erzdiakons und ersten Märtyrers, und des Gottesschauers und Evangelisten Markus, des heiligen Apostels und Märtyrers;" }
@@ -101,7 +101,7 @@ euchologion/basil/commemoration:
     - { from: 9, de: "unseres Vaters Anba Johannes, des Hegumens, und unseres Vaters Anba Bischoi, des Gerechten, des vollkommenen Mannes, des Geliebten unseres guten Erlösers;" }
     - { rubric: { de: "Den nächsten Absatz kann der Priester auslassen.", en: "The priest may leave out the next paragraph.", ar: "للكاهن أن يترك الفقرة التالية." } }
     - { copFrom: 10, arFrom: 11, de: "unseres Vaters Anba Paul von Tammoh und seines Jüngers Ezechiel, meiner Herren, der heiligen römischen Väter Maximus und Dometius, der neunundvierzig Märtyrer, der Altväter von Schihet, des starken heiligen Anba Moses, des Priesters Johannes Kame, unseres Vaters Anba Daniel, des Hegumens, unseres Vaters Anba Isidor, des Priesters, unseres Vaters Anba Pachomius, des Vaters der Gemeinschaft, und seines Jüngers Theodor, unseres Vaters Anba Schenuda, des Archimandriten, und seines Jüngers Anba Wisa;" }
-    - { copFrom: 11, arFrom: 12, de: "und des ganzen Chores deiner Heiligen. Durch ihre Bitten und ihr Flehen erbarme dich unser aller insgesamt und rette uns um deines heiligen Namens willen, der über uns ausgerufen ist." }
+    - { copFrom: 11, arFrom: 12, de: "und des ganzen Chores deiner Heiligen. Durch ihre Bitten und ihr Flehen erbarme dich unser aller und rette uns um deines heiligen Namens willen, der über uns ausgerufen ist." }
     - include: euchologion/shared/let-those-who-read
     - { include: euchologion/shared/diptych, open: never }
     - { include: euchologion/shared/evshes, open: never }
@@ -109,9 +109,9 @@ euchologion/basil/commemoration:
     - { include: euchologion/shared/great-pinishti, open: never }
     - include: euchologion/shared/may-their-blessing
     - { speaker: priest, silent: true, from: "b:1", de: "Gedenke auch, o Herr, aller, die entschlafen sind und Ruhe gefunden haben, im Priestertum und in jedem Stand der Laien." }
-    - { silent: true, from: "b:2", de: "Würdige dich, o Herr, ihrer aller Seelen Ruhe zu schenken im Schoß unserer heiligen Väter Abraham, Isaak und Jakob." }
-    - { silent: true, from: "b:3", de: "Nähre sie an einem grünenden Ort, am Wasser der Ruhe, im Paradies der Wonne," }
-    - { silent: true, from: "b:4", de: "an dem Ort, von dem Kummer, Trauer und Seufzen geflohen sind, im Licht deiner Heiligen." }
+    - { silent: true, from: "b:2", de: "Schenke gnädig, o Herr, all ihren Seelen Ruhe im Schoß unserer heiligen Väter Abraham, Isaak und Jakob." }
+    - { silent: true, from: "b:3", de: "Nähre sie an einem grünen Ort, am Wasser der Ruhe, im Paradies der Wonne," }
+    - { silent: true, from: "b:4", de: "an dem Ort, von dem Herzeleid, Trauer und Seufzen geflohen sind, im Licht deiner Heiligen." }
     - { from: "c:1", de: "Jenen, o Herr, deren Seelen du zu dir genommen hast, schenke Ruhe im Paradies der Wonne, im Land derer, die in Ewigkeit leben, im himmlischen Jerusalem, an jenem Ort." }
     - { from: "c:2", de: "Uns aber, die wir hier Fremdlinge sind, bewahre in deinem Glauben, und schenke uns deinen Frieden bis ans Ende." }
 

@@ -168,17 +168,17 @@ euchologion/offertory/great-bidding:
   rows:
     - { rubric: { de: "Vor einem Bischof und an hohen Festen kann der Diakon in der Danksagung diese lange Form singen:", en: "Before a bishop and on great feasts the deacon may sing this long form in the Thanksgiving:", ar: "أمام الأسقف وفي الأعياد الكبرى يجوز للشماس أن يرتل هذا المرد الطويل في صلاة الشكر:" } }
     - { speaker: deacon, from: 1, de: "Bittet, dass Gott sich unser erbarme, uns barmherzig sei, uns erhöre, uns helfe, jede Versuchung von uns vertreibe und unseren Glauben bestehen lasse," }
-    - { from: 2, de: "durch die Bitten und Gebete unseres ehrwürdigen, dreimal seligen Vaters, unseres Vaters der Väter, des Hirten der Hirten, des Hohenpriesters unserer Hohenpriester,", fix: { ar: { "بسؤلات": "بسؤالات" } } }
-    - { from: 3, de: "des wahren Hirten nach dem Bild des Priestertums Melchisedeks und Aarons, des Nachfolgers des Apostels Markus, des Papstes und Patriarchen der großen Stadt Alexandria und ihrer Städte, des Geliebten Christi;" }
-    - { from: 4, de: "dass er das Leben und das Wohlergehen unseres ehrwürdigen Vaters bewahre, des Hohenpriesters Papst Anba {pope}," }
+    - { from: 2, de: "durch die Bitten und Gebete unseres geehrten, dreimal seligen Vaters, unseres Vaters der Väter, des Hirten der Hirten, des Hohenpriesters unserer Hohenpriester,", fix: { ar: { "بسؤلات": "بسؤالات" } } }
+    - { from: 3, de: "des wahren Hirten nach dem Bild des Priestertums Melchisedeks und Aarons, des Nachfolgers des Apostels Markus, des Papstes und Patriarchen der großen Stadt Alexandrien und ihrer Städte, des Geliebten Christi;" }
+    - { from: 4, de: "dass er das Leben und das Wohlergehen unseres geehrten Vaters bewahre, des Hohenpriesters Papst Anba {pope}," }
     - { de: "und {partners:gen}.", cop: "ⲛⲉⲙ {partners}:", ar: "و{partners:gen}،" }
     - { from: 14, de: "Jesus Christus, das wahre Lamm und der gute Hirt, festige ihn auf seinem Thron, viele Jahre und friedvolle Zeiten hindurch." }
     - { speaker: deacon, from: 15, when: bishop, de: "Er beuge alle ihre Feinde bald unter ihre Füße.", fix: { ar: { "أقدامه أقدامهم": "أقدامهم" } } }
     - { speaker: deacon, from: 16, when: not bishop, de: "Er beuge alle seine Feinde bald unter seine Füße." }
     - { speaker: deacon, from: 17, when: bishop, de: "Und er gebe ihnen eine ruhige, frohe Zeit." }
     - { speaker: deacon, from: 18, when: not bishop, de: "Und er gebe ihm eine ruhige, frohe Zeit." }
-    - { speaker: deacon, from: 19, de: "Er nehme die Bitten und das Flehen seiner Heiligen an, die sie allezeit zu unserem Besten vorbringen," }
-    - { from: 20, de: "und mache uns würdig, an der Gemeinschaft seiner heiligen, gesegneten Geheimnisse teilzuhaben, zur Vergebung unserer Sünden." }
+    - { speaker: deacon, from: 19, de: "Dass er die Bitten und Gebete annehme, die seine Heiligen allezeit zu unserem Besten darbringen," }
+    - { from: 20, de: "und dass er uns würdig mache, an der Gemeinschaft seiner heiligen, gesegneten Geheimnisse teilzuhaben, zur Vergebung unserer Sünden." }
 
 euchologion/offertory/covering:
   rows:
@@ -219,7 +219,7 @@ euchologion/offertory/ni-savev:
 euchologion/offertory/ni-savev-conclusion:
   source: "7tunes:Liturgy/LiturgyOfTheWord/EmpeniotEtaiot"
   rows:
-    - { speaker: people, from: 1, de: "… des Priestertums unseres ehrwürdigen Vaters, des Hohenpriesters Papst Anba {pope}," }
+    - { speaker: people, from: 1, de: "… des Priestertums unseres geehrten Vaters, des Hohenpriesters Papst Anba {pope}," }
     - { de: "und {fathers:gen},", cop: "ⲛⲉⲙ {fathers}", ar: "و{fathers:gen}،" }
     - { from: 11, de: "der Geliebten Christi.", fix: { ar: { "حبيبي": "أحباء" } } }
 
@@ -233,7 +233,7 @@ common/absolution-of-the-servants:
     - { from: 3, de: "und aus dem Mund der einen, einzigen, heiligen, katholischen und apostolischen Kirche," }
     - { from: 4, de: "und aus dem Mund der zwölf Apostel und aus dem Mund des Gottesschauers und Evangelisten Markus, des heiligen Apostels und Märtyrers, des heiligen Patriarchen Severus, unseres Lehrers Dioskorus, des heiligen Athanasius des Apostolischen, des heiligen Petrus, des Priestermärtyrers und Hohenpriesters, des heiligen Johannes Chrysostomus, des heiligen Kyrillus, des heiligen Basilius und des heiligen Gregorius," }
     - { copFrom: "5@1-21", arFrom: "5@1-12", de: "und aus dem Mund der Dreihundertachtzehn, die sich in Nizäa versammelt haben, der Hundertfünfzig von Konstantinopel und der Zweihundert von Ephesus,", fix: { cop: { "ⲛⲉⲙ ⲛⲉⲙ": "ⲛⲉⲙ" } } }
-    - { copFrom: "5@22-29", arFrom: "5@13-21", de: "und aus dem Mund unseres ehrwürdigen Vaters, des Hohenpriesters Anba {pope},", fix: { cop: { "(Ϣϩⲉⲛⲟⲩⲇⲁ)": "{pope}" }, ar: { "N.": "{pope}" } } }
+    - { copFrom: "5@22-29", arFrom: "5@13-21", de: "und aus dem Mund unseres geehrten Vaters, des Hohenpriesters Anba {pope},", fix: { cop: { "(Ϣϩⲉⲛⲟⲩⲇⲁ)": "{pope}" }, ar: { "N.": "{pope}" } } }
     - { de: "und {partners:gen},", cop: "ⲛⲉⲙ {partners}.", ar: "و{partners:gen}" }
     - { copFrom: "5@30-", arFrom: "5@22-", de: "und aus meinem geringen Mund." }
     - { from: 6, de: "Denn gepriesen und voller Herrlichkeit ist dein heiliger Name, Vater und Sohn und Heiliger Geist,", fix: { ar: { "انه مبارك مملوء": "لأنه مبارك ومملوء" } } }

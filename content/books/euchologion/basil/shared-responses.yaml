@@ -10,14 +10,14 @@ euchologion/shared/great-greeting:
     - { from: 4, de: "Ihr Kleriker und alles Volk, mit Flehen und Danksagung, in Ruhe und Schweigen," }
     - { from: 5, de: "erhebt eure Augen nach Osten, dass ihr den Altar seht, auf dem der Leib und das Blut Immanuels, unseres Gottes, liegen." }
     - { from: 6, de: "Die Engel und die Erzengel stehen da. Die Seraphim mit den sechs Flügeln und die Cherubim voller Augen verhüllen ihr Angesicht vor der Schönheit seiner großen Herrlichkeit, die niemand schauen und niemand aussprechen kann.", fix: { ar: { "ينطق بة": "يُنطق به" } } }
-    - { from: 7, de: "Sie lobsingen mit einer Stimme, rufen und sprechen: „Heilig, heilig, heilig ist der Herr Zebaoth. Erfüllt sind Himmel und Erde von deiner heiligen Herrlichkeit.“" }
+    - { from: 7, de: "Sie lobsingen mit einer Stimme, rufen und sprechen: „Heilig, heilig, heilig ist der Herr Zebaot. Erfüllt sind Himmel und Erde von deiner heiligen Herrlichkeit.“" }
 
 euchologion/shared/kiss-of-peace:
   title: { de: "Der Friedenskuss", ar: "قبّلوا بعضكم بعضًا", en: "The kiss of peace" }
   source: "copticio:liturgy/reconciliation"
   rows:
     - { speaker: deacon, copFrom: 18, arFrom: 19, de: "Grüßt einander mit heiligem Kuss." }
-    - { copFrom: 19, arFrom: 20, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich." }
+    - { copFrom: 19, arFrom: 20, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich.", note: "Here the Arabic translates all three; in the 41 it keeps two in Greek." }
     - { copFrom: 20, arFrom: 21, de: "Ja, Herr, du, Jesus Christus, Sohn Gottes, erhöre uns und erbarme dich unser." }
     - { copFrom: 21, arFrom: 22, de: "Bringt dar nach der Ordnung. Steht mit Zittern. Schaut nach Osten. Lasst uns aufmerken." }
 
@@ -47,7 +47,7 @@ common/sanctus:
   source: "copticio:liturgy/anaphora"
   rows:
     - { speaker: people, copFrom: 20, arFrom: 21, de: "Die Cherubim beten dich an, und die Seraphim verherrlichen dich. Sie rufen und sprechen:", cop: "Ⲛⲓⲭⲉⲣⲟⲩⲃⲓⲙ ⲥⲉⲟⲩⲱϣⲧ ⲙ̀ⲙⲟⲕ ⲛⲉⲙ ⲛⲓⲥⲉⲣⲁⲫⲓⲙ ⲥⲉϯⲱ̀ⲟⲩ ⲛⲁⲕ ⲉⲩⲱϣ ⲉ̀ⲃⲟⲗ ⲉⲩϫⲱ ⲙ̀ⲙⲟⲥ:", ar: "الشَّارُوبِيمُ يَسْجُدُونَ لَكَ، وَالسَّارَافِيمُ يُمَجِّدُونَكَ، صَارِخِينَ قَائِلِينَ:" }
-    - { copFrom: 21, arFrom: 22, de: "„Heilig, heilig, heilig ist der Herr Zebaoth. Erfüllt sind Himmel und Erde von deiner heiligen Herrlichkeit.“", cop: "Ϫⲉ ⲁ̀ⲅⲓⲟⲥ ⲁ̀ⲅⲓⲟⲥ ⲁ̀ⲅⲓⲟⲥ Ⲕⲩⲣⲓⲟⲥ ⲥⲁⲃⲁⲱⲑ: ⲡ̀ⲗⲏⲣⲏⲥ ⲟ ⲟⲩⲣⲁⲛⲟⲥ ⲕⲉ ⲏ ⲅⲏ ⲧⲏⲥ ⲁ̀ⲅⲓⲁⲥ ⲥⲟⲩ ⲇⲟⲝⲏⲥ.", ar: "قُدُّوسٌ، قُدُّوسٌ، قُدُّوسٌ، رَبُّ الصَّبَاؤُوتِ، السَّمَاءُ وَالأَرْضُ مَمْلُوءَتَانِ مِنْ مَجْدِكَ الأَقْدَسِ." }
+    - { copFrom: 21, arFrom: 22, de: "„Heilig, heilig, heilig ist der Herr Zebaot. Erfüllt sind Himmel und Erde von deiner heiligen Herrlichkeit.“", cop: "Ϫⲉ ⲁ̀ⲅⲓⲟⲥ ⲁ̀ⲅⲓⲟⲥ ⲁ̀ⲅⲓⲟⲥ Ⲕⲩⲣⲓⲟⲥ ⲥⲁⲃⲁⲱⲑ: ⲡ̀ⲗⲏⲣⲏⲥ ⲟ ⲟⲩⲣⲁⲛⲟⲥ ⲕⲉ ⲏ ⲅⲏ ⲧⲏⲥ ⲁ̀ⲅⲓⲁⲥ ⲥⲟⲩ ⲇⲟⲝⲏⲥ.", ar: "قُدُّوسٌ، قُدُّوسٌ، قُدُّوسٌ، رَبُّ الصَّبَاؤُوتِ، السَّمَاءُ وَالأَرْضُ مَمْلُوءَتَانِ مِنْ مَجْدِكَ الأَقْدَسِ." }
 
 euchologion/shared/amen-amen-amen:
   source: "copticio:liturgy/institution"
@@ -62,7 +62,7 @@ euchologion/shared/bidding-for-the-fathers:
     c: "coptish:liturgy-st-basil/03-liturgy-of-the-believers/13-litany-of-the-fathers"
   skip: { bishops: "9,13,15" }
   rows:
-    - { speaker: deacon, copFrom: 11, arFrom: 12, de: "Betet für unseren Hohenpriester, Papst Anba {pope}, den Papst und Patriarchen und Erzbischof der großen Stadt Alexandria,", cop: "Ⲡ̀ⲣⲟⲥⲉⲩⲝⲁⲥⲑⲉ ⲩ̀ⲡⲉⲣ ⲧⲟⲩ ⲁⲣⲭⲏⲉⲣⲉⲱⲥ ⲏ̀ⲙⲱⲛ ⲡⲁⲡⲁ ⲁⲃⲃⲁ {pope}: ⲡⲁⲡⲁ ⲕⲉ ⲡⲁⲧⲣⲓⲁⲣⲭⲟⲩ ⲕⲉ ⲁⲣⲭⲏⲉⲡⲓⲥⲕⲟⲡⲟⲩ ⲧⲏⲥ ⲙⲉⲅⲁⲗⲟⲡⲟⲗⲉⲱⲥ Ⲁⲗⲉⲝⲁⲛⲇⲣⲓⲁⲥ:", ar: "صَلُّوا مِنْ أَجْلِ رَئِيسِ كَهَنَتِنَا البَابَا الأَنْبَا {pope}، بَابَا وَبَطْرِيَرْكِ وَرَئِيسِ أَسَاقِفَةِ المَدِينَةِ العُظْمَى الإِسْكَنْدَرِيَّةِ،", fix: { cop: { "N.:": "{pope}:", "ⲧⲟⲩⲁⲣⲭⲏⲉ̀ⲣⲉⲱⲥ": "ⲧⲟⲩ ⲁⲣⲭⲏⲉ̀ⲣⲉⲱⲥ" }, ar: { "N.": "{pope}" } } }
+    - { speaker: deacon, copFrom: 11, arFrom: 12, de: "Betet für unseren Hohenpriester Papst Anba {pope}, den Papst, Patriarchen und Erzbischof der großen Stadt Alexandrien,", cop: "Ⲡ̀ⲣⲟⲥⲉⲩⲝⲁⲥⲑⲉ ⲩ̀ⲡⲉⲣ ⲧⲟⲩ ⲁⲣⲭⲏⲉⲣⲉⲱⲥ ⲏ̀ⲙⲱⲛ ⲡⲁⲡⲁ ⲁⲃⲃⲁ {pope}: ⲡⲁⲡⲁ ⲕⲉ ⲡⲁⲧⲣⲓⲁⲣⲭⲟⲩ ⲕⲉ ⲁⲣⲭⲏⲉⲡⲓⲥⲕⲟⲡⲟⲩ ⲧⲏⲥ ⲙⲉⲅⲁⲗⲟⲡⲟⲗⲉⲱⲥ Ⲁⲗⲉⲝⲁⲛⲇⲣⲓⲁⲥ:", ar: "صَلُّوا مِنْ أَجْلِ رَئِيسِ كَهَنَتِنَا البَابَا الأَنْبَا {pope}، بَابَا وَبَطْرِيَرْكِ وَرَئِيسِ أَسَاقِفَةِ المَدِينَةِ العُظْمَى الإِسْكَنْدَرِيَّةِ،", fix: { cop: { "N.:": "{pope}:", "ⲧⲟⲩⲁⲣⲭⲏⲉ̀ⲣⲉⲱⲥ": "ⲧⲟⲩ ⲁⲣⲭⲏⲉ̀ⲣⲉⲱⲥ" }, ar: { "N.": "{pope}" } } }
     - { speaker: deacon, when: patriarchs, de: "und für seine Brüder im apostolischen Dienst, Mar Ignatius {antioch}, den Patriarchen von Antiochien, und Abuna {eritrea}, den Patriarchen von Eritrea,", cop: "ⲕⲉ ⲧⲱⲛ ⲁⲇⲉⲗⲫⲱⲛ ⲁⲩⲧⲟⲩ ⲉⲛ ⲧⲏ ⲁⲡⲟⲥⲧⲟⲗⲓⲕⲏ ⲗⲓⲧⲟⲩⲣⲅⲓⲁ: Ⲙⲁⲣ Ⲓⲅⲛⲁⲧⲓⲟⲩ {antioch} ⲡⲁⲧⲣⲓⲁⲣⲭⲟⲩ Ⲁⲛⲧⲓⲟⲭⲓⲁⲥ: ⲕⲉ ⲁⲃⲟⲩⲛⲁ {eritrea} ⲡⲁⲧⲣⲓⲁⲣⲭⲟⲩ Ⲉⲣⲓⲧⲣⲉⲁⲥ:", ar: "وأخويه في الخدمة الرسولية، بطريرك أنطاكية مار إغناطيوس {antioch}، وبطريرك إريتريا أبونا {eritrea}،" }
     - { speaker: deacon, de: "und für {partners:acc},", cop: "ⲕⲉ {partners:greek}:", ar: "و{partners:gen}،" }
     - { copFrom: "b:5", arFrom: "c:5", de: "und für unsere orthodoxen Bischöfe.", cop: "ⲕⲉ ⲧⲱⲛ ⲟⲣⲑⲟⲇⲟⲝⲱⲛ ⲏ̀ⲙⲱⲛ ⲉ̀ⲡⲓⲥⲕⲟⲡⲱⲛ.", ar: "وَسَائِرِ أَسَاقِفَتِنَا الأُرْثُوذُكْسِيِّينَ." }
@@ -81,11 +81,11 @@ euchologion/shared/diptych:
     - { speaker: priest, copFrom: 5-6, arFrom: 6-7, de: "Und diese und alle, o Herr, deren Namen wir genannt und die wir nicht genannt haben, an die ein jeder von uns denkt und an die wir nicht denken," }
     - { copFrom: 7, arFrom: 8, de: "die entschlafen sind und Ruhe gefunden haben im Glauben an Christus:" }
     - { rubric: { de: "Der Priester nennt die Namen und legt Weihrauch ein.", en: "The priest says the names and puts incense in the censer.", ar: "يذكر الكاهن الأسماء ويضع بخورًا في المجمرة." } }
-    - { copFrom: 8, arFrom: 10, de: "Würdige dich, o Herr, ihrer aller Seelen Ruhe zu schenken im Schoß unserer heiligen Väter Abraham, Isaak und Jakob." }
-    - { copFrom: 9, arFrom: 11, de: "Nähre sie an einem grünenden Ort, am Wasser der Ruhe, im Paradies der Wonne," }
-    - { copFrom: 10, arFrom: 12, de: "an dem Ort, von dem Kummer, Trauer und Seufzen geflohen sind, im Licht deiner Heiligen." }
-    - { speaker: deacon, copFrom: 11, arFrom: 13, de: "Bittet für unsere Väter und Brüder, die von Anbeginn entschlafen sind und Ruhe gefunden haben im Glauben an Christus: unsere heiligen Väter, die Erzbischöfe, und unsere Väter, die Bischöfe, unsere Väter, die Hegumenen, und unsere Väter, die Priester, und unsere Brüder, die Diakone, unsere Väter, die Mönche, und unsere Väter, die Laien, und um die volle Ruhe der Christen," }
-    - { copFrom: 12, arFrom: 14, de: "dass Christus, unser Gott, ihrer aller Seelen Ruhe schenke im Paradies der Wonne, auch uns Erbarmen erweise und uns unsere Sünden vergebe." }
+    - { copFrom: 8, arFrom: 10, de: "Schenke gnädig, o Herr, all ihren Seelen Ruhe im Schoß unserer heiligen Väter Abraham, Isaak und Jakob." }
+    - { copFrom: 9, arFrom: 11, de: "Nähre sie an einem grünen Ort, am Wasser der Ruhe, im Paradies der Wonne," }
+    - { copFrom: 10, arFrom: 12, de: "an dem Ort, von dem Herzeleid, Trauer und Seufzen geflohen sind, im Licht deiner Heiligen." }
+    - { speaker: deacon, copFrom: 11, arFrom: 13, de: "Bittet für unsere Väter und Brüder, die von Anbeginn im Glauben an Christus entschlafen und zur Ruhe gegangen sind: unsere heiligen Väter, die Erzbischöfe, unsere Väter, die Bischöfe, unsere Väter, die Hegumenen, unsere Väter, die Priester, unsere Brüder, die Diakone, unsere Väter, die Mönche, und unsere Väter, die Laien, und um die vollkommene Ruhe der Christen," }
+    - { copFrom: 12, arFrom: 14, de: "dass Christus, unser Gott, all ihren Seelen Ruhe schenke im Paradies der Wonne, auch uns Erbarmen erweise und uns unsere Sünden vergebe." }
     - { speaker: people, copFrom: 13, arFrom: 15, de: "Herr, erbarme dich." }
 
 euchologion/shared/evshes:
@@ -97,7 +97,7 @@ euchologion/shared/evshes:
     - { from: 2, de: "und des heiligen Propheten, Vorläufers, Täufers und Märtyrers Johannes," }
     - { from: 3, de: "und des heiligen Stephanus, des Erzdiakons und ersten Märtyrers," }
     - { from: 4, de: "und der heiligen, ruhmreichen Apostel, der Propheten und der siegreichen Märtyrer und aller Chöre deiner Heiligen." }
-    - { from: 5, de: "Für Anba {pope}, den Herrn Erzbischof der großen Stadt Alexandria, und für unsere orthodoxen Bischöfe, denen Dank gebührt, und für das Entschlafen und die Ruhe unserer heiligen Väter:", fix: { cop: { "ⲩ̀ⲡⲡⲉⲣ": "ⲩ̀ⲡⲉⲣ" } } }
+    - { from: 5, de: "Für Anba {pope}, den Herrn Erzbischof der großen Stadt Alexandrien, und für unsere orthodoxen Bischöfe, denen Dank gebührt, und für das Entschlafen und die Ruhe unserer heiligen Väter:", fix: { cop: { "ⲩ̀ⲡⲡⲉⲣ": "ⲩ̀ⲡⲉⲣ" } } }
     - { from: 6, de: "des ersten, Markus, des heiligen Apostels, Evangelisten, Erzbischofs und Märtyrers," }
     - { from: 7, de: "des hundertsechzehnten, Anba Kyrillus des Sechsten, des Hohenpriesters," }
     - { from: 8, de: "des hundertsiebzehnten, Anba Schenuda des Dritten, des Hohenpriesters," }
@@ -139,7 +139,7 @@ euchologion/shared/holy-body:
     - { speaker: people, from: 6, de: "Wir beten deinen heiligen Leib an" }
     - { speaker: priest, from: 7, de: "und das kostbare Blut" }
     - { speaker: people, from: 8, de: "und dein kostbares Blut." }
-    - { speaker: priest, from: 9, de: "seines Christus, er, der Allherrscher, der Herr, unser Gott." }
+    - { speaker: priest, from: 9, de: "seines Christus, des Allherrschers, des Herrn, unseres Gottes." }
     - { speaker: deacon, from: 10, de: "Amen, amen. Betet." }
     - { speaker: people, from: 11, de: "Herr, erbarme dich." }
     - { speaker: priest, from: 12, de: "Friede sei mit allen." }

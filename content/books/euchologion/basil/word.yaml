@@ -82,7 +82,7 @@ euchologion/word/apetjik-evol:
     - { from: 5, de: "Dies ist die geistige, dies die wunderbare Anbetung, die Christus allein gebührt." }
     - { from: 6, de: "Der Segen der Heiligen Dreifaltigkeit (zweimal), des Vaters und des Sohnes und des Heiligen Geistes," }
     - { from: 7, de: "der Segen der Gottesgebärerin (zweimal), Marias, der Mutter Jesu Christi," }
-    - { from: 8, de: "der Segen unseres Patriarchen (zweimal), des ehrwürdigen Vaters und Hohenpriesters Papst Anba {pope},", fix: { cop: { "ⲉⲧⲧⲁⲓⲏⲟⲧ": "ⲉⲧⲧⲁⲓⲏⲟⲩⲧ" }, ar: { "الآب": "الأب" } } }
+    - { from: 8, de: "der Segen unseres Patriarchen (zweimal), des geehrten Vaters und Hohenpriesters Papst Anba {pope},", fix: { cop: { "ⲉⲧⲧⲁⲓⲏⲟⲧ": "ⲉⲧⲧⲁⲓⲏⲟⲩⲧ" }, ar: { "الآب": "الأب" } } }
     - { de: "und der Segen {fathers:gen}", cop: "Ⲛⲉⲙ {fathers}.", ar: "وبركة {fathers:gen}،" }
     - { from: 11, de: "komme über dieses ganze Volk. Amen, so sei es.", fix: { ar: { "علي": "على" } } }
     - { from: 12, de: "Der katholische Brief, der katholische Brief." }
@@ -98,6 +98,7 @@ common/synaxarium:
 
 euchologion/word/in-the-wisdom:
   source: "coptish:liturgy-st-basil/03-liturgy-of-the-believers/05-litany-fo-the-assemblies"
+  skip: { rubric: "8", duplicate: "1-7,9-20" }
   rows:
     - { speaker: deacon, from: 21, de: "Lasst uns aufmerken in der Weisheit Gottes. Herr, erbarme dich. Herr, erbarme dich. In Wahrheit:", fix: { cop: { "—": ":" }, ar: { " —": ":" } } }
     - { rubric: { de: "Während des Glaubensbekenntnisses wäscht sich der Priester noch einmal die Hände.", en: "During the Creed the priest washes his hands once more.", ar: "أثناء قانون الإيمان يغسل الكاهن يديه مرة أخرى." } }
