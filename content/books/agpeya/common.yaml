@@ -34,7 +34,7 @@ common/hail-to-you:
     - { from: 5, de: "Jungfrau Maria, heilige Gottesgebärerin, treue Fürsprecherin des Menschengeschlechts," }
     - { from: 6, de: "tritt für uns ein bei Christus, den du geboren hast, dass er uns die Vergebung unserer Sünden schenke." }
     - { from: 7, de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
-    - { from: 8, de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
+    - { from: 8, de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
 
 common/graciously-o-lord:
   title: { de: "Gewähre, o Herr", ar: "تفضل يا رب", en: "Graciously, O Lord", cop: "Ⲁ̀ⲣⲓⲕⲁⲧⲁⲝⲓⲟⲓⲛ" }
@@ -61,31 +61,31 @@ common/kyrie-41:
   title: { de: "Herr, erbarme dich (41-mal)", ar: "يا رب ارحم (٤١ مرة)", en: "Lord, have mercy (41 times)", cop: "Ⲕⲩⲣⲓⲉ ⲉ̀ⲗⲉⲏ̀ⲥⲟⲛ" }
   source: coptish:liturgy-st-basil/01-offering-of-the-lamb/07-lord-have-mercy
   rows:
-    - { speaker: people, copFrom: 6, arFrom: 1, de: "Kyrie eleison. Kyrie eleison. Herr, erbarme dich." }
-    - { copFrom: 6, arFrom: 2, de: "Kyrie eleison. Kyrie eleison. Erbarme dich unser, o Gott." }
-    - { copFrom: 6, arFrom: 3, de: "Kyrie eleison. Kyrie eleison. Erhöre uns und erbarme dich unser." }
-    - { copFrom: 6, arFrom: 4, de: "Kyrie eleison. Kyrie eleison. Herr, erbarme dich." }
-    - { copFrom: 6, arFrom: 5, de: "Kyrie eleison. Kyrie eleison. Erbarme dich unser, o Gott." }
-    - { from: 6, de: "Kyrie eleison. Kyrie eleison. Erhöre uns und erbarme dich unser." }
-    - { from: 7, de: "Kyrie eleison. Kyrie eleison. Herr, erbarme dich." }
-    - { from: 8, de: "Kyrie eleison. Kyrie eleison. Erbarme dich unser, o Gott." }
-    - { from: 9, de: "Kyrie eleison. Kyrie eleison. Erhöre uns und erbarme dich unser." }
-    - { from: 10, de: "Kyrie eleison. Kyrie eleison. Herr, erbarme dich." }
-    - { from: 11, de: "Kyrie eleison. Kyrie eleison. Erbarme dich unser, o Gott." }
-    - { from: 12, de: "Kyrie eleison. Kyrie eleison. Erhöre uns und erbarme dich unser." }
-    - { from: 13, de: "Kyrie eleison. Kyrie eleison. Herr, erbarme dich." }
-    - { from: 14, de: "Kyrie eleison. Kyrie eleison." }
+    - { speaker: people, copFrom: 6, arFrom: 1, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich." }
+    - { copFrom: 6, arFrom: 2, de: "Herr, erbarme dich. Herr, erbarme dich. Erbarme dich unser, o Gott.", note: "The German follows the Arabic, whose third call varies." }
+    - { copFrom: 6, arFrom: 3, de: "Herr, erbarme dich. Herr, erbarme dich. Erhöre uns und erbarme dich unser.", note: "The German follows the Arabic, whose third call varies." }
+    - { copFrom: 6, arFrom: 4, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich." }
+    - { copFrom: 6, arFrom: 5, de: "Herr, erbarme dich. Herr, erbarme dich. Erbarme dich unser, o Gott.", note: "The German follows the Arabic, whose third call varies." }
+    - { from: 6, de: "Herr, erbarme dich. Herr, erbarme dich. Erhöre uns und erbarme dich unser.", note: "The German follows the Arabic, whose third call varies." }
+    - { from: 7, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich." }
+    - { from: 8, de: "Herr, erbarme dich. Herr, erbarme dich. Erbarme dich unser, o Gott.", note: "The German follows the Arabic, whose third call varies." }
+    - { from: 9, de: "Herr, erbarme dich. Herr, erbarme dich. Erhöre uns und erbarme dich unser.", note: "The German follows the Arabic, whose third call varies." }
+    - { from: 10, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich." }
+    - { from: 11, de: "Herr, erbarme dich. Herr, erbarme dich. Erbarme dich unser, o Gott.", note: "The German follows the Arabic, whose third call varies." }
+    - { from: 12, de: "Herr, erbarme dich. Herr, erbarme dich. Erhöre uns und erbarme dich unser.", note: "The German follows the Arabic, whose third call varies." }
+    - { from: 13, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich." }
+    - { from: 14, de: "Herr, erbarme dich. Herr, erbarme dich." }
 
 common/holy-holy-holy:
   title: { de: "Heilig, heilig, heilig", ar: "قدوس قدوس قدوس", en: "Holy, holy, holy" }
   source: agpeya:holy3
   sources:
     b: copticio:liturgy/offertory-kyrie-eleison
-  skip: { duplicate: 3 }
+  skip: { duplicate: ["3", "b:4-5"] }
   rows:
     - { speaker: people, copFrom: "b:2@1-13", arFrom: 1@1-11, de: "Heilig, heilig, heilig, Herr Zebaot. Himmel und Erde sind erfüllt von deiner Herrlichkeit und deiner Ehre." }
     - { copFrom: "b:2@14-25", arFrom: 1@12-21, de: "Erbarme dich unser, o Gott, Vater, Allherrscher. Allheilige Dreifaltigkeit, erbarme dich unser." }
-    - { copFrom: "b:2@26-", arFrom: 1@22-35, de: "Herr, Gott der Mächte, sei mit uns, denn wir haben in unseren Bedrängnissen und Nöten keinen Helfer außer dir.", fix: { cop: { "ⲛⲉⲛ ⲑ̀ⲗⲓⲯⲓⲥ": "ⲛⲉⲛⲑ̀ⲗⲓⲯⲓⲥ", "ⲛ̀ϩⲟϫϩⲉϫ": "ⲛⲉⲛϩⲟϫϩⲉϫ" } } }
+    - { copFrom: "b:2@26-", arFrom: 1@22-35, de: "Herr, Gott der Mächte, sei mit uns, denn in unseren Nöten und Bedrängnissen haben wir keinen Helfer außer dir.", fix: { cop: { "ⲛⲉⲛ ⲑ̀ⲗⲓⲯⲓⲥ": "ⲛⲉⲛⲑ̀ⲗⲓⲯⲓⲥ", "ⲛ̀ϩⲟϫϩⲉϫ": "ⲛⲉⲛϩⲟϫϩⲉϫ" } } }
     - { copFrom: "b:3@1-16", arFrom: 2@1-15, de: "Löse, vergib und verzeih uns, o Gott, unsere Verfehlungen, die wir willentlich und die wir unwillentlich begangen haben," }
     - { copFrom: "b:3@17-27", arFrom: 2@16-24, de: "die wir wissentlich und die wir unwissentlich begangen haben, die verborgenen und die offenbaren." }
     - { copFrom: "b:3@28-37", arFrom: 2@25-35, de: "Herr, vergib sie uns um deines heiligen Namens willen, der über uns ausgerufen ist.", fix: { cop: { "ⲉ̀ϩ̀ⲣⲏⲓ": "ⲉ̀ϩ̀ⲣⲏⲓ ⲉ̀ϫⲱⲛ." } } }

@@ -16,22 +16,21 @@ agpeya/thanksgiving:
   title: { de: "Danksagung", ar: "صلاة الشكر", en: "Thanksgiving" }
   source: agpeya:prayer_of_thanks
   sources:
-    b: coptish:liturgy-st-basil/01-offering-of-the-lamb/13-thanksgiving-prayer
-    c: copticio:incense/thanksgiving
+    b: copticio:incense/thanksgiving
   rows:
-    - { copFrom: "b:1", arFrom: 1@1-11, de: "Lasst uns dem Wohltäter danken, dem barmherzigen Gott, dem Vater unseres Herrn, Gottes und Erlösers Jesus Christus." }
-    - { copFrom: "b:2", arFrom: 1@12-25, de: "Denn er hat uns beschirmt, uns geholfen, uns behütet, uns bei sich aufgenommen, uns verschont, uns gestützt und uns bis zu dieser Stunde geführt." }
-    - { copFrom: "b:3", arFrom: 1@26-43, de: "Lasst uns ihn auch bitten, dass er uns an diesem heiligen Tag und alle Tage unseres Lebens in allem Frieden bewahre, der Allherrscher, der Herr, unser Gott." }
-    - { copFrom: "b:6", arFrom: 2@1-11, de: "Gebieter, Herr, Gott, Allherrscher, Vater unseres Herrn, Gottes und Erlösers Jesus Christus," }
-    - { copFrom: "b:7", arFrom: 2@12-22, de: "wir danken dir für alles, wegen allem und in allem." }
-    - { copFrom: "b:8", arFrom: 2@23-36, de: "Denn du hast uns beschirmt, uns geholfen, uns behütet, uns bei dir aufgenommen, uns verschont, uns gestützt und uns bis zu dieser Stunde geführt." }
-    - { copFrom: "b:12", arFrom: 3@1-23, de: "Darum bitten und flehen wir deine Güte an, o Menschenliebender: Gewähre uns, auch diesen heiligen Tag und alle Tage unseres Lebens in allem Frieden und in deiner Furcht zu vollenden." }
-    - { copFrom: "b:13", arFrom: 3@24-37, de: "Allen Neid, alle Versuchung, alles Wirken des Satans, den Rat böser Menschen und das Aufstehen der Feinde, der verborgenen und der offenbaren,", fix: { ar: { "والظاهريين": "والظاهرين" } } }
-    - { copFrom: "b:14,15,18", arFrom: 3@38-46, de: "nimm hinweg von uns, von deinem ganzen Volk und von diesem deinem heiligen Ort." }
-    - { copFrom: "b:19", arFrom: 3@47-63, de: "Was aber gut und heilsam ist, das teile uns zu. Denn du bist es, der uns die Vollmacht gegeben hat, auf Schlangen und Skorpione zu treten und auf alle Macht des Feindes." }
-    - { copFrom: "c:26@1-9", arFrom: 3@64-71, de: "Und führe uns nicht in Versuchung, sondern erlöse uns von dem Bösen." }
-    - { copFrom: "c:26@10-25", arFrom: 4@1-12, de: "Durch die Gnade, die Barmherzigkeit und die Menschenliebe deines einziggeborenen Sohnes, unseres Herrn, Gottes und Erlösers Jesus Christus." }
-    - { copFrom: "c:27", arFrom: 4@13-36, de: "Durch ihn gebühren dir die Herrlichkeit, die Ehre, die Macht und die Anbetung, mit ihm und dem lebenspendenden, dir wesensgleichen Heiligen Geist, jetzt und allezeit und in alle Ewigkeit. Amen." }
+    - { copFrom: "b:10", arFrom: 1@1-11, de: "Lasst uns dem Wohltäter und Erbarmer danken, Gott, dem Vater unseres Herrn, Gottes und Erlösers Jesus Christus." }
+    - { copFrom: "b:11", arFrom: 1@12-25, de: "Denn er hat uns beschirmt, uns geholfen, uns bewahrt, uns bei sich aufgenommen, uns verschont, uns gestützt und uns bis zu dieser Stunde geführt." }
+    - { copFrom: "b:12", arFrom: 1@26-43, de: "Ihn lasst uns auch bitten, dass er uns an diesem heiligen Tag und an allen Tagen unseres Lebens in allem Frieden bewahre, er, der Allherrscher, der Herr, unser Gott." }
+    - { copFrom: "b:15@1-12", arFrom: 2@1-11, de: "Gebieter, Herr, Gott, Allherrscher, Vater unseres Herrn, Gottes und Erlösers Jesus Christus," }
+    - { copFrom: "b:15@13-", arFrom: 2@12-22, de: "wir danken dir bei allem, für alles und in allem." }
+    - { copFrom: "b:16", arFrom: 2@23-36, de: "Denn du hast uns beschirmt, uns geholfen, uns bewahrt, uns bei dir aufgenommen, uns verschont, uns gestützt und uns bis zu dieser Stunde geführt." }
+    - { copFrom: "b:20", arFrom: 3@1-23, de: "Darum bitten und flehen wir deine Güte an, o Menschenliebender: Gib uns, dass wir auch diesen heiligen Tag und alle Tage unseres Lebens in allem Frieden und in deiner Furcht vollenden." }
+    - { copFrom: "b:21@1-21", arFrom: 3@24-37, de: "Allen Neid, alle Versuchung, alles Wirken des Satans, den Anschlag böser Menschen und das Aufstehen der Feinde, der verborgenen und der sichtbaren:", fix: { ar: { "والظاهريين": "والظاهرين" } } }
+    - { copFrom: "b:21@22-29,24", arFrom: 3@38-46, de: "Nimm sie hinweg von uns und von deinem ganzen Volk und von diesem deinem heiligen Ort." }
+    - { copFrom: "b:25", arFrom: 3@47-63, de: "Was aber gut und heilsam ist, das gewähre uns. Denn du bist es, der uns die Vollmacht gegeben hat, auf Schlangen und Skorpione zu treten und auf alle Macht des Feindes." }
+    - { copFrom: "b:26@1-9", arFrom: 3@64-71, de: "Und führe uns nicht in Versuchung, sondern errette uns von dem Bösen." }
+    - { copFrom: "b:26@10-25", arFrom: 4@1-12, de: "Durch die Gnade, die Barmherzigkeit und die Menschenliebe deines einziggeborenen Sohnes, unseres Herrn, Gottes und Erlösers Jesus Christus." }
+    - { copFrom: "b:27", arFrom: 4@13-36, de: "Durch ihn gebühren dir die Herrlichkeit, die Ehre, die Macht und die Anbetung, mit ihm und dem lebenspendenden, dir wesensgleichen Heiligen Geist, jetzt und allezeit und in alle Ewigkeit. Amen." }
 
 agpeya/from-the-psalms:
   source: agpeya:prime_start

@@ -55,7 +55,7 @@ agpeya/terce/troparia:
   source: agpeya:terce_pieces
   sources:
     b: 7tunes:Liturgy/LiturgyOfTheWord/SeasonalHymns/Pentecost/3rdHourLitanies
-  skip: { rubric: 7 }
+  skip: { rubric: 7, duplicate: "b:2-14" }
   rows:
     - { copFrom: "b:1", arFrom: 1@1-24, de: "Deinen Heiligen Geist, o Herr, den du in der dritten Stunde auf deine heiligen Jünger und geehrten Apostel gesandt hast, nimm nicht von uns, o Guter, sondern erneuere ihn in unserem Inneren." }
     - { from: 1@25-45, de: "Ein reines Herz erschaffe in mir, o Gott, und einen aufrechten Geist erneuere in meinem Inneren. Verwirf mich nicht von deinem Angesicht, und deinen Heiligen Geist nimm nicht von mir." }

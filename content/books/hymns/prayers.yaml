@@ -154,4 +154,4 @@ hymns/prayers/from-the-psalmody:
     - { copFrom: "b:10", arFrom: 1@98-111, de: "Engel dieses Tages, der du mit diesem Lobgesang zur Höhe fliegst, gedenke unser vor dem Herrn, dass er uns unsere Sünden vergebe." }
     - { copFrom: "b:11", arFrom: 1@112-125, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in Not hilf, o Herr, ihnen und uns." }
     - { copFrom: "b:12", arFrom: 1@126-137, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lob in unserem Mund." }
-    - { copFrom: "b:13", arFrom: 1@138-148, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie. Amen." }
+    - { copFrom: "b:13", arFrom: 1@138-148, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie. Amen.", note: "The Agpeya ends this verse with Amen." }
