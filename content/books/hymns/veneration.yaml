@@ -43,9 +43,9 @@ hymns/veneration/epouro:
   hymn: true
   source: "7tunes:Veneration/Eporo"
   rows:
-    - { speaker: people, from: 1, de: "O König des Friedens, gib uns deinen Frieden, festige uns deinen Frieden und vergib uns unsere Sünden.", fix: { cop: { "ⲛⲉⲛϩⲃⲛⲟⲃⲓ": "ⲛⲉⲛⲛⲟⲃⲓ" } } }
+    - { speaker: people, from: 1, de: "O König des Friedens, gib uns deinen Frieden, festige für uns deinen Frieden und vergib uns unsere Sünden.", fix: { cop: { "ⲛⲉⲛϩⲃⲛⲟⲃⲓ": "ⲛⲉⲛⲛⲟⲃⲓ" } } }
     - { from: 2, de: "Zerstreue die Feinde der Kirche und umgib sie mit einer Mauer, dass sie in Ewigkeit nicht wanke.", fix: { ar: { "أعداءالكنيسة": "أعداء الكنيسة" } } }
-    - { from: 3, de: "Immanuel, unser Gott, ist jetzt in unserer Mitte, in der Herrlichkeit seines Vaters und des Heiligen Geistes.", fix: { cop: { "Ⲡⲉⲛⲛ ⲟⲩϯ": "Ⲡⲉⲛⲛⲟⲩϯ" } } }
+    - { from: 3, de: "Immanuel, unser Gott, ist jetzt in unserer Mitte, in der Herrlichkeit seines Vaters und mit dem Heiligen Geist.", fix: { cop: { "Ⲡⲉⲛⲛ ⲟⲩϯ": "Ⲡⲉⲛⲛⲟⲩϯ" } } }
     - { from: 4, de: "Er segne uns alle, reinige unsere Herzen und heile die Krankheiten unserer Seelen und unserer Leiber." }
     - { from: 5, de: "Wir beten dich an, o Christus, mit deinem guten Vater und dem Heiligen Geist, denn du {come} und hast uns erlöst." }
 
@@ -94,7 +94,7 @@ hymns/veneration/conclusion:
   rows:
     - { speaker: people, from: 1, de: "Tritt für uns ein, du unser aller Herrin und Gebieterin, Gottesgebärerin Maria, Mutter unseres Erlösers, dass er uns unsere Sünden vergebe.", fix: { cop: { "ϯⲱⲉⲟ̀ⲧⲟⲕⲟⲥ": "ϯⲑⲉⲟ̀ⲧⲟⲕⲟⲥ" }, ar: { " .مريم أم يسوع المسيح": "، مريم أم مخلصنا" } } }
     - { from: 2, de: "Du Engel dieser Nacht, der mit diesem Lobgesang in die Höhe fliegt, gedenke unser vor dem Herrn, dass er uns unsere Sünden vergebe." }
-    - { from: 3, de: "Die Kranken heile; den Entschlafenen, o Herr, schenke Ruhe; und unseren Brüdern in jeder Not, mein Herr, hilf, uns und ihnen.", fix: { ar: { "وأخواتنا": "وإخوتنا" } } }
+    - { from: 3, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in Not hilf, o Herr, ihnen und uns.", fix: { ar: { "وأخواتنا": "وإخوتنا" } } }
     - { from: 4, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lob in unserem Mund." }
     - { from: 5, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie." }
-    - { from: 6, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich.", fix: { ar: { "اسمعنا ,": "ارحم،", "ارحمنا": "ارحم،", "باركنا": "ارحم." } } }
+    - { from: 6, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich.", fix: { ar: { "اسمعنا ,": "ارحم،", "ارحمنا": "ارحم،", "باركنا": "ارحم." } }, note: "The Agpeya keeps the Greek in its first two petitions." }

@@ -50,7 +50,7 @@ psalmody/doxologies/kiahk-1:
     - { from: 8, de: "„Fürchte dich nicht, Maria, denn du hast Gnade gefunden bei Gott. Siehe, du wirst empfangen und einen Sohn gebären." }
     - { from: 9, de: "Gott, der Herr, wird ihm den Thron seines Vaters David geben, und er wird über das Haus Jakob herrschen in alle Ewigkeit.“" }
     - { from: 10, de: "Darum verherrlichen wir dich allezeit als Gottesgebärerin. Bitte den Herrn für uns, dass er uns unsere Sünden vergebe." }
-    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: "b:6", de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/kiahk-2:
@@ -84,7 +84,7 @@ psalmody/doxologies/kiahk-3:
     - { from: 8, de: "Du wirst den Sohn Gottes gebären, die Weisheit Gottes; denn er ist der Gott unserer Väter, und es gibt keinen anderen außer ihm." }
     - { from: 9, de: "Wenn ich von dir gehe, wird der Sohn Gottes in deinem Schoß sein. So sieh und fürchte dich nicht, denn alles wird durch dich gerettet werden.“" }
     - { from: 10, de: "Die Jungfrau Maria aus dem Samen Abrahams ist es, die Adam vom Fluch der Sünde gerettet hat." }
-    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: "b:6", de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/kiahk-4:
@@ -114,7 +114,7 @@ psalmody/doxologies/kiahk-5:
     - { from: 8, de: "Gabriel wurde vom König der Herrlichkeit in eine Stadt in Galiläa gesandt, die Nazaret heißt," }
     - { from: 9, de: "zu einem jungfräulichen Mädchen aus dem Haus David mit Namen Maria, der Tochter des Königs David." }
     - { from: 10, de: "Du hast sie gestärkt mit den Worten: „Freue dich und frohlocke. Sei gegrüßt, du Gnadenvolle, der Herr ist mit dir.“" }
-    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: "b:6", de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/kiahk-6:

@@ -17,7 +17,7 @@ psalmody/doxologies/resurrection-2:
   rows:
     - { speaker: people, from: 1, de: "Er hat Israel vierzig Jahre in der Wüste ernährt und ihnen das Manna zu essen gegeben, das Brot der Engel." }
     - { from: 2, de: "Doch für das Manna gaben sie ihm bitteren Essig; für die Wohltaten setzten sie ihm eine Dornenkrone auf." }
-    - { from: 3, de: "Man hüllte ihn ein und legte ihn in das Grab außerhalb der Stadt, und in ihrer Torheit sagten sie: „Dieser kann nicht mehr auferstehen.“" }
+    - { from: 3, de: "Sie hüllten ihn ein und legten ihn in das Grab außerhalb der Stadt und sagten in ihrem Unverstand: Dieser wird nicht mehr auferstehen können." }
     - { from: 4, de: "Früh am ersten Tag der Woche ist Christus von den Toten auferstanden; er trieb seine Feinde zurück und gab ihnen ewige Schmach.", fix: { cop: { "ϣⲁ ⲛ̀ⲉ̀ⲛⲉ": "ϣⲁ ⲉ̀ⲛⲉϩ." } } }
     - { from: 5, de: "Darum singen wir im Chor mit dem Sänger David: „Gott hat sich erhoben wie einer, der geschlafen hat.“" }
     - { from: 6, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der König der Herrlichkeit, ist von den Toten auferstanden.", fix: { ar: { "هلليلويا , هلليلويا هلليلويا,،": "هلليلويا، هلليلويا هلليلويا،" } } }

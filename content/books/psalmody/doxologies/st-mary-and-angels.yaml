@@ -15,7 +15,7 @@ psalmody/doxologies/st-mary-vespers:
     - { from: 2, de: "wie David im Psalm gesagt hat: „Die Königin steht zu deiner Rechten, o König.“", fix: { cop: { "ⲉ̀ⲧⲁϩⲃϥϫⲟⲥ": "ⲉ̀ⲧⲁϥϫⲟⲥ" } } }
     - { from: 3, de: "Salomo nennt sie im Lied der Lieder: „Meine Schwester und meine Freundin, meine wahre Stadt Jerusalem.“" }
     - { from: 4, de: "Denn mit vielen hohen Namen hat er auf sie hingewiesen: „Komm heraus aus deinem Garten, du erlesener Wohlgeruch.“" }
-    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: "b:5", de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: "b:6", de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/st-mary-midnight:
@@ -26,7 +26,7 @@ psalmody/doxologies/st-mary-midnight:
     - { from: 2, de: "Du bist die Quelle lebendigen Wassers, die vom Libanon fließt; aus ihr ist uns die Gnade der Gottheit entsprungen." }
     - { from: 3, de: "Du hast uns Immanuel geboren aus deinem jungfräulichen Schoß; er hat uns zu Erben im Himmelreich gemacht." }
     - { from: 4, de: "Die Verheißung, die er unserem Vater, dem Patriarchen, gegeben hatte, dem König David: Er ist gekommen und hat sie uns erfüllt." }
-    - { from: 5, de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: 5, de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: 6, de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/st-mary-matins:
@@ -41,7 +41,7 @@ psalmody/doxologies/st-mary-matins:
     - { from: 6, de: "Das ist Jesus, der aus dem Vater Gezeugte. Er wurde uns aus dir geboren und hat unser Geschlecht befreit.", fix: { cop: { "ⲡⲉⲛϫⲉⲛⲟⲥ": "ⲡⲉⲛⲅⲉⲛⲟⲥ" } } }
     - { from: 7, de: "Dies wollen wir zuerst aus unserem Herzen sagen und danach auch mit unserer Zunge rufen und sprechen:" }
     - { from: 8, de: "Unser Herr Jesus Christus, schaffe dir in uns einen Tempel deines Heiligen Geistes, in dem man dich verherrlicht." }
-    - { from: 9, de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: 9, de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: 10, de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe.", fix: { cop: { "ϯⲡ̀ⲣⲟⲥⲁⲧⲁⲧⲏⲥ": "ϯⲡ̀ⲣⲟⲥⲧⲁⲧⲏⲥ" } } }
 
 psalmody/doxologies/michael:

@@ -1,5 +1,7 @@
 unused:
   "7tunes:Praises/praisesconclusion": duplicate
+  "coptish:psalmody/39-creed-intro": duplicate
+  "coptish:psalmody/40-creed": duplicate
   "coptish:psalmody/41-amen-keryalison": duplicate
 
 psalmody/conclusion:

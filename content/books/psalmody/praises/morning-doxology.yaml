@@ -23,15 +23,15 @@ psalmody/morning/true-light:
   hymn: true
   source: "copticio:tasbeha/morning-doxology"
   rows:
-    - { speaker: people, from: 12, de: "Du wahres Licht, das jeden Menschen erleuchtet, der in die Welt kommt:" }
-    - { from: 13, de: "In deiner Menschenliebe bist du in die Welt gekommen, und die ganze Schöpfung jubelte über dein Kommen." }
-    - { from: 14, de: "Du hast Adam aus der Verführung erlöst und Eva von den Wehen des Todes befreit." }
+    - { speaker: people, from: 12, de: "O wahres Licht, das jeden Menschen erleuchtet, der in die Welt kommt," }
+    - { from: 13, de: "du bist in deiner Menschenliebe in die Welt gekommen, und die ganze Schöpfung jubelte über dein Kommen." }
+    - { from: 14, de: "Du hast Adam aus der Verführung erlöst und Eva von den Wehen des Todes befreit.", note: "Follows the Coptic; the Agpeya words this verse differently." }
     - { from: 15, de: "Du hast uns den Geist der Kindschaft gegeben; wir loben und preisen dich mit deinen Engeln.", fix: { ar: { "النبوة": "البنوة" } } }
     - { from: 16, de: "Wenn die Morgenstunde zu uns kommt, o Christus, unser Gott, du wahres Licht," }
-    - { from: 17, de: "dann sollen die Gedanken des Lichts in uns aufgehen, und die Finsternis der Leidenschaften soll uns nicht bedecken," }
-    - { from: 18, de: "damit wir dich im Geist mit David loben, zu dir rufen und sprechen:" }
-    - { from: 19, de: "„Meine Augen kamen der Morgenstunde zuvor, um über all deine Worte nachzusinnen.“" }
-    - { from: 20, de: "Höre unsere Stimme nach deinem großen Erbarmen; rette uns, Herr, unser Gott, nach deiner Barmherzigkeit." }
+    - { from: 17, de: "dann sollen die Gedanken des Lichts in uns aufgehen, und die Finsternis der Leidenschaften soll uns nicht bedecken,", note: "Follows the Coptic; the Agpeya words this verse differently." }
+    - { from: 18, de: "damit wir dich im Geist mit David loben, zu dir rufen und sprechen:", note: "Follows the Coptic; the Agpeya words this verse differently." }
+    - { from: 19, de: "„Meine Augen kamen der Morgenfrühe zuvor, um über all deine Worte nachzusinnen.“" }
+    - { from: 20, de: "Höre unsere Stimme nach deinem großen Erbarmen und errette uns, Herr, unser Gott, nach deiner Barmherzigkeit." }
     - { from: 21, de: "O Gott, der du für uns sorgst und Gutes tust, der du deine Erwählten wohl leitest," }
     - { from: 22, de: "du starker Lenker derer, die zu dir fliehen, du sehnst dich danach, dass alle gerettet werden und das Heil erlangen." }
     - { from: 23, de: "In deiner Güte hast du uns die Nacht bereitet; schenke uns diesen Tag, dass wir ohne Sünde seien," }

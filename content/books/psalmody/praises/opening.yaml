@@ -23,7 +23,7 @@ psalmody/ten-theno:
     - { from: 2, de: "damit er uns die Erlösung unserer Seelen schenke." }
     - { from: 3, de: "Wenn wir leibhaftig vor dir stehen," }
     - { from: 4, de: "nimm von unserem Geist den Schlaf der Trägheit." }
-    - { from: 5, de: "Gib uns, o Herr, Wachsamkeit, damit wir verstehen, zur Zeit des Gebets vor dir zu stehen," }
+    - { from: 5, de: "Gib uns Wachsamkeit, o Herr, damit wir verstehen, zur Zeit des Gebets vor dir zu stehen," }
     - { from: 6, de: "den gebührenden Lobpreis zu dir emporsenden und die Vergebung unserer vielen Sünden erlangen. Ehre sei dir, o Menschenliebender." }
     - { from: 7, de: "Wohlan, preist den Herrn, ihr Knechte des Herrn. Ehre sei dir, o Menschenliebender." }
     - { from: 8, de: "Ihr, die ihr im Haus des Herrn steht, in den Höfen des Hauses unseres Gottes. Ehre sei dir, o Menschenliebender." }
@@ -43,8 +43,8 @@ psalmody/ten-theno:
     - { from: 22, de: "Ehre sei dir, du guter Menschenliebender; Ehre sei deiner Mutter, der Jungfrau, und allen deinen Heiligen. Ehre sei dir, o Menschenliebender." }
     - { from: 23, de: "Ehre sei dir, o Einziggeborener. Heilige Dreifaltigkeit, erbarme dich unser. Ehre sei dir, o Menschenliebender." }
     - { from: 24, de: "Gott erhebe sich, alle seine Feinde sollen sich zerstreuen, und alle, die seinen heiligen Namen hassen, sollen vor seinem Angesicht fliehen. Ehre sei dir, o Menschenliebender." }
-    - { from: 25, de: "Dein Volk aber sei im Segen, tausendmal Tausende und zehntausendmal Zehntausende, die deinen Willen tun." }
-    - { from: 26, de: "O Herr, öffne meine Lippen, und mein Mund wird dein Lob verkünden." }
+    - { from: 25, de: "Dein Volk aber werde durch den Segen zu tausendmal Tausenden und zehntausendmal Zehntausenden, die deinen Willen tun." }
+    - { from: 26, de: "O Herr, öffne meine Lippen, und mein Mund wird dein Lob verkünden.", note: "Follows the Coptic; the Agpeya words this verse differently." }
 
 psalmody/tennav:
   title: { de: "Tennav – Wir schauen die Auferstehung", ar: "تين ناف (ننظر إلى قيامة المسيح)", en: "Tennav – We behold the Resurrection", cop: "Ⲧⲉⲛⲛⲁⲩ" }
