@@ -33,7 +33,7 @@ common/hail-to-you:
     - { from: 4, de: "Bitte den Herrn für uns, dass er sich unserer Seelen erbarme und uns unsere Sünden vergebe." }
     - { from: 5, de: "Jungfrau Maria, heilige Gottesgebärerin, treue Fürsprecherin des Menschengeschlechts," }
     - { from: 6, de: "tritt für uns ein bei Christus, den du geboren hast, dass er uns die Vergebung unserer Sünden schenke." }
-    - { from: 7, de: "Sei gegrüßt, o Jungfrau, du wahre und wahrhaftige Königin. Sei gegrüßt, du Stolz unseres Geschlechts: Du hast uns Immanuel geboren." }
+    - { from: 7, de: "Sei gegrüßt, o Jungfrau, wahre und wirkliche Königin. Sei gegrüßt, Stolz unseres Geschlechts, du hast uns Immanuel geboren." }
     - { from: 8, de: "Wir bitten dich, gedenke unser, o treue Fürsprecherin, vor unserem Herrn Jesus Christus, dass er uns unsere Sünden vergebe." }
 
 common/graciously-o-lord:
