@@ -3,7 +3,6 @@ import path from 'node:path';
 import { listFiles } from '../source-files';
 import { tidySpaces } from '../sources/tidy-spaces';
 import { NUMBERED_BOOKS } from './canon';
-import { correct } from './corrections';
 import { fromHebrew } from './hebrew-numbering';
 import { dropPsalmTitles } from './psalm-titles';
 import { readXmlTexts } from './read-xml';
@@ -16,7 +15,15 @@ const PSALM_TITLE =
   /^(Eine? (Psalm|Dankpsalm|Lied|Lob|Gebet|gülden|Unterweisung)|Des Salomo|Davids)[^.]*\. /;
 
 export function readLuther(folder: string): Verses {
-  const source = listFiles(path.join(folder, 'text'), '.xml')
+  const verses = renumber(readLutherSource(folder), LUTHER_NUMBERING, fromHebrew);
+  for (const [id, [wrong, right]] of Object.entries(LUTHER_CORRECTIONS)) {
+    verses.set(id, verses.get(id)!.replace(wrong, right));
+  }
+  return dropPsalmTitles(verses, (text) => text.replace(PSALM_TITLE, ''));
+}
+
+export function readLutherSource(folder: string): SourceVerse[] {
+  return listFiles(path.join(folder, 'text'), '.xml')
     .filter((name) => name !== ABOUT_THE_EDITION)
     .flatMap((name) => readXmlTexts(path.join(folder, 'text', name), 'VERS'))
     .map(({ attributes, text }): SourceVerse => ({
@@ -25,6 +32,4 @@ export function readLuther(folder: string): Verses {
       verse: Number(attributes.vnumber),
       text: tidySpaces(text).replace(/ (?=[,.;:!?])/g, ''),
     }));
-  const verses = correct(renumber(source, LUTHER_NUMBERING, fromHebrew), LUTHER_CORRECTIONS);
-  return dropPsalmTitles(verses, (text) => text.replace(PSALM_TITLE, ''));
 }

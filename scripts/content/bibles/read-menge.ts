@@ -3,10 +3,9 @@ import path from 'node:path';
 import { listFiles, parseFile } from '../source-files';
 import { tidySpaces } from '../sources/tidy-spaces';
 import { NEW_TESTAMENT, OLD_TESTAMENT } from './canon';
-import { correct } from './corrections';
 import { fromHebrew } from './hebrew-numbering';
 import { renumber } from './renumber';
-import { MENGE_CORRECTIONS, MENGE_NUMBERING } from './tables/menge';
+import { MENGE_NUMBERING } from './tables/menge';
 import type { SourceVerse, Verses } from './verses';
 
 /** The books of each folder, by the number that starts their file's name. */
@@ -23,7 +22,11 @@ const EMPTY_BOOK = 'EpJer';
 const ADDITIONS_TO_DANIEL = ['Sus', 'Bel', 'PrAzar'];
 
 export function readMenge(folder: string): Verses {
-  const source = Object.entries(FOLDERS).flatMap(([part, books]) => {
+  return renumber(readMengeSource(folder), MENGE_NUMBERING, fromHebrew);
+}
+
+export function readMengeSource(folder: string): SourceVerse[] {
+  return Object.entries(FOLDERS).flatMap(([part, books]) => {
     const partFolder = path.join(folder, 'Bibel', part);
     return listFiles(partFolder, '.md').flatMap((name) => {
       const book = books[parseInt(name, 10) - 1];
@@ -31,7 +34,6 @@ export function readMenge(folder: string): Verses {
       return parseFile(path.join(partFolder, name), (markdown) => parseBook(book, markdown));
     });
   });
-  return correct(renumber(source, MENGE_NUMBERING, fromHebrew), MENGE_CORRECTIONS);
 }
 
 function parseBook(book: string | undefined, markdown: string): SourceVerse[] {

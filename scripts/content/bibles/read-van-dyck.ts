@@ -8,6 +8,9 @@ const NUMBERING: Numbering = {
   '3John': { '1:15': '1:14' },
 };
 
+/** The note after an epistle's last verse that says where it was written. */
+const SUBSCRIPTION = /(?<=\.) -[^-]+-$/;
+
 /** No mark ends a title here, so it is told by its words: kinds of song, authors and tunes. */
 const TITLE_WORDS =
   'لإمام المغنين|على «[^»]+»|مزمور|تسبيحة|ترنيمة|المصاعد|قصيدة|مذهبة|صلاة|شهادة|لداود|لآساف|لسليمان|لبني قورح|ليدوثون|للتذكير';
@@ -40,7 +43,11 @@ const LONG_TITLES: Record<number, number> = {
 };
 
 export function readVanDyck(folder: string): Verses {
-  return dropPsalmTitles(renumber(readMidvash(folder, 'ar/svd'), NUMBERING), (text, psalm) =>
+  const source = readMidvash(folder, 'ar/svd').map((verse) => ({
+    ...verse,
+    text: verse.text.replace(SUBSCRIPTION, ''),
+  }));
+  return dropPsalmTitles(renumber(source, NUMBERING), (text, psalm) =>
     text
       .split(' ')
       .slice(LONG_TITLES[psalm] ?? countTitleWords(text))

@@ -1,4 +1,16 @@
 import type { Numbering } from '../renumber';
 
-/** Verses that this edition divides or orders in its own way. */
-export const ELBERFELDER_NUMBERING: Numbering = {};
+/** Verses that this edition divides or orders in its own way. Null is a note in a verse's place. */
+export const ELBERFELDER_NUMBERING: Numbering = {
+  '1Sam': { '24:5': ['24:5', 21, '24:6'] },
+  '1Kgs': { '18:34': ['18:33', 18, '18:34'] },
+  Job: { '38:7': ['38:6', 6, '38:7'] },
+  Matt: { '15:5': ['15:5', 25, '15:6'], '23:14': null, '26:67': ['26:66', 5, '26:67'] },
+  Mark: { '10:37': ['10:36', 8, '10:37'], '11:12': ['11:12', 12, '11:13'] },
+  Luke: { '1:47': ['1:46', 5, '1:47'], '9:44': ['9:43', 15, '9:44'] },
+  Acts: { '8:37': null, '11:25': ['11:25', 9, '11:26'] },
+  Rom: { '1:23': ['1:22', 5, '1:23'] },
+  '1Cor': { '2:8': ['2:8', 26, '2:9'], '13:6': ['13:6', 14, '13:7'] },
+  Phil: { '1:16': '1:17', '1:17': '1:16', '3:14': ['3:13', 15, '3:14'] },
+  Heb: { '1:1': ['1:1', 16, '1:2'] },
+};

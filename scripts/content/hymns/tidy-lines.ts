@@ -1,0 +1,12 @@
+import { tidySpaces } from '../sources/tidy-spaces';
+
+/** Tidy lines joined by `\n`, without empty ones or invisible direction marks. */
+export function tidyLines(text: string): string {
+  return text
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .split(/[\r\n]/)
+    .map(tidySpaces)
+    .filter(Boolean)
+    .join('\n');
+}
