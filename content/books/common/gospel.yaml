@@ -30,7 +30,7 @@ common/other-litany-of-the-gospel:
 common/before-the-gospel:
   source: coptish:liturgy-st-basil/00-matins-raising-of-incense/17-the-psalm-and-gospel
   sources: { t: "7tunes:RaisingOfIncense/PsalmAndGospel" }
-  skip: { duplicate: ["4-6", "t:1-4,7-11"] }
+  skip: { duplicate: ["5-6", "t:1-4,7-11"] }
   rows:
     - { speaker: deacon, from: 1, de: "Steht in Gottesfurcht! Lasst uns das heilige Evangelium hören.", cop: "Ⲥ̀ⲧⲁⲑⲏⲧⲉ ⲙⲉⲧⲁ ⲫⲟⲃⲟⲩ Ⲑⲉⲟⲩ: ⲁ̀ⲕⲟⲩⲥⲱⲙⲉⲛ ⲧⲟⲩ ⲁ̀ⲅⲓⲟⲩ ⲉⲩⲁⲅⲅⲉⲗⲓⲟⲩ.", ar: "قفوا بخوف الله لسماع الإنجيل المقدس." }
     - { speaker: priest, from: 2, de: "Gepriesen sei, der da kommt im Namen des Herrn der Mächte. Herr, segne. Lesung aus dem heiligen Evangelium nach N.", cop: "Ϥ̀ⲥ̀ⲙⲁⲣⲱⲟⲩⲧ ⲛ̀ϫⲉ ⲫⲏⲉⲑⲛⲏⲟⲩ ϧⲉⲛ ⲫ̀ⲣⲁⲛ ⲙ̀Ⲡ̀ϭⲟⲓⲥ ⲛ̀ⲧⲉ ⲛⲓϫⲟⲙ. Ⲕⲩⲣⲓⲉ ⲉⲩⲗⲟⲅⲏⲥⲟⲛ: ⲉⲕ ⲧⲟⲩ ⲕⲁⲧⲁ N. ⲁ̀ⲅⲓⲟⲩ ⲉⲩⲁⲅⲅⲉⲗⲓⲟⲩ ⲧⲟ ⲁ̀ⲛⲁⲅⲛⲱⲥⲙⲁ.", ar: "مبارك الآتي باسم رب القوات. يا رب بارك. الفصل من الإنجيل المقدس من N." }

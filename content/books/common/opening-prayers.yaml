@@ -27,7 +27,7 @@ common/lords-prayer:
   rows:
     - { speaker: people, from: 2-3, de: "Vater unser, der du bist in den Himmeln, geheiligt werde dein Name.", cop: "Ϫⲉ Ⲡⲉⲛⲓⲱⲧ ⲉⲧϧⲉⲛ ⲛⲓⲫⲏⲟⲩⲓ̀: ⲙⲁⲣⲉϥⲧⲟⲩⲃⲟ ⲛ̀ϫⲉ ⲡⲉⲕⲣⲁⲛ.", ar: "أبانا الذي في السموات، ليتقدس اسمك." }
     - { from: 4-6, de: "Dein Reich komme. Dein Wille geschehe, wie im Himmel, so auch auf Erden.", cop: "Ⲙⲁⲣⲉⲥⲓ̀ ⲛ̀ϫⲉ ⲧⲉⲕⲙⲉⲧⲟⲩⲣⲟ: ⲡⲉⲧⲉϩⲛⲁⲕ ⲙⲁⲣⲉϥϣⲱⲡⲓ: ⲙ̀ⲫ̀ⲣⲏϯ ϧⲉⲛ ⲧ̀ⲫⲉ ⲛⲉⲙ ϩⲓϫⲉⲛ ⲡⲓⲕⲁϩⲓ.", ar: "ليأت ملكوتك. لتكن مشيئتك، كما في السماء كذلك على الأرض." }
-    - { from: 7, de: "Unser tägliches Brot gib uns heute.", cop: "Ⲡⲉⲛⲱⲓⲕ ⲛ̀ⲧⲉ ⲣⲁⲥϯ ⲙⲏⲓϥ ⲛⲁⲛ ⲙ̀ⲫⲟⲟⲩ.", ar: "خبزنا كفافنا أعطنا اليوم." }
+    - { from: 7, de: "Unser tägliches Brot gib uns heute.", cop: "Ⲡⲉⲛⲱⲓⲕ ⲛ̀ⲧⲉ ⲣⲁⲥϯ ⲙⲏⲓϥ ⲛⲁⲛ ⲙ̀ⲫⲟⲟⲩ.", ar: "خبزنا كفافنا أعطنا اليوم.", note: "The Coptic has bread for tomorrow; the German follows the Arabic and common use." }
     - { from: 8-9, de: "Und vergib uns unsere Schuld, wie auch wir denen vergeben, die an uns schuldig sind.", cop: "Ⲟⲩⲟϩ ⲭⲁ ⲛⲏⲉⲧⲉ̀ⲣⲟⲛ ⲛⲁⲛ ⲉ̀ⲃⲟⲗ: ⲙ̀ⲫ̀ⲣⲏϯ ϩⲱⲛ ⲛ̀ⲧⲉⲛⲭⲱ ⲉ̀ⲃⲟⲗ ⲛ̀ⲛⲏⲉ̀ⲧⲉ ⲟⲩⲟⲛ ⲛ̀ⲧⲁⲛ ⲉ̀ⲣⲱⲟⲩ.", ar: "واغفر لنا ذنوبنا، كما نغفر نحن أيضًا للمذنبين إلينا." }
     - { from: 10-11, de: "Und führe uns nicht in Versuchung, sondern errette uns von dem Bösen.", cop: "Ⲟⲩⲟϩ ⲙ̀ⲡⲉⲣⲉⲛⲧⲉⲛ ⲉ̀ϧⲟⲩⲛ ⲉ̀ⲡⲓⲣⲁⲥⲙⲟⲥ: ⲁⲗⲗⲁ ⲛⲁϩⲙⲉⲛ ⲉ̀ⲃⲟⲗ ϩⲁ ⲡⲓⲡⲉⲧϩⲱⲟⲩ.", ar: "ولا تدخلنا في تجربة، لكن نجنا من الشرير." }
     - { from: 12-14, de: "In Christus Jesus, unserem Herrn. Denn dein ist das Reich und die Kraft und die Herrlichkeit in Ewigkeit. Amen.", cop: "Ϧⲉⲛ Ⲡⲓⲭ̀ⲣⲓⲥⲧⲟⲥ Ⲓⲏⲥⲟⲩⲥ ⲡⲉⲛϬⲟⲓⲥ: ϫⲉ ⲑⲱⲕ ⲧⲉ ϯⲙⲉⲧⲟⲩⲣⲟ ⲛⲉⲙ ϯϫⲟⲙ ⲛⲉⲙ ⲡⲓⲱ̀ⲟⲩ ϣⲁ ⲉ̀ⲛⲉϩ. Ⲁ̀ⲙⲏⲛ.", ar: "بالمسيح يسوع ربنا، لأن لك الملك والقوة والمجد إلى الأبد. آمين." }
