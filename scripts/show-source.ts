@@ -4,7 +4,8 @@ import { transliterate } from '@/liturgy/transliterate';
 
 import { ContentError } from './content/content-error';
 import { documentPattern, readServices } from './content/services/read-services';
-import { locateSources, readSourceList } from './content/sources';
+import { locateSources } from './content/sources/locate-sources';
+import { readSourceList } from './content/sources/source-list';
 import { runCommand } from './run-command';
 
 runCommand(async () => {

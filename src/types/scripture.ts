@@ -6,7 +6,14 @@ export type VerseAddress = { book: string; chapter: number; verse: number };
 
 export type VerseRange = { from: VerseAddress; to: VerseAddress };
 
-export const READING_SLOTS = ['prophecy', 'pauline', 'catholic', 'acts', 'psalm', 'gospel'] as const;
+export const READING_SLOTS = [
+  'prophecy',
+  'pauline',
+  'catholic',
+  'acts',
+  'psalm',
+  'gospel',
+] as const;
 export type ReadingSlot = (typeof READING_SLOTS)[number];
 
 /** `office` is `vespers`, `matins`, `liturgy`, `evening`, or an hour of Holy Week such as `day-6`. */

@@ -36,6 +36,7 @@ function cleanCell(text: string | null | undefined): string {
     .replace(/\(\s*(?:\.{2,}|…)\s*\)/g, 'N.')
     .replace(/([\u0300\u0305])\1+/g, '$1')
     .replace(/\s+/g, ' ')
+    .replace(/([،.؟!]),/g, '$1')
     .replace(/ ([:،.])(?= |$)/g, '$1')
     .replace(/([:،])(?=\p{L})/gu, '$1 ')
     .trim();
