@@ -16,9 +16,9 @@ export function plainArabicLetters(text: string): string[] {
 }
 
 /**
- * The letter under which a title is listed, or null if it has no Arabic letter.
+ * The letter under which a title is listed, the first of the index if it has no Arabic letter.
  * The article counts, since الله and الذي begin with it.
  */
-export function arabicIndexLetter(title: string): string | null {
-  return plainArabicLetters(title)[0] ?? null;
+export function arabicIndexLetter(title: string): string {
+  return plainArabicLetters(title)[0] ?? 'ا';
 }

@@ -61,7 +61,8 @@ export function isAbbreviation(letters: Letter[]): boolean {
 export function expandAbbreviation(letters: Letter[]): Letter[] {
   const word = spelling(letters);
   const replace = (start: number, short: string, full: string): Letter[] => [
-    ...letters.slice(0, start),
+    // A bar sometimes slips onto the letter before.
+    ...letters.slice(0, start).map(withoutBar),
     ...lettersOf(full),
     ...letters.slice(start + short.length),
   ];
@@ -77,6 +78,10 @@ export function expandAbbreviation(letters: Letter[]): Letter[] {
     }
   }
   return letters;
+}
+
+function withoutBar({ char, marks }: Letter): Letter {
+  return { char, marks: marks.replace(BAR, '') };
 }
 
 function barredPositions(letters: Letter[], word: string): number[] {

@@ -18,7 +18,7 @@ const UNSUPPORTED_CONSONANT = new RegExp(
 /** One word in the church (Greco-Bohairic) pronunciation, spelt for an English voice. */
 export function pronounce(letters: Letter[]): string {
   const word = spelling(letters);
-  const impliedJinkim = findImpliedJinkim(letters, word);
+  const impliedJinkim = findImpliedJinkim(word);
   let latin = '';
   letters.forEach(({ char, marks }, index) => {
     const isVowel = VOWELS.includes(char);
@@ -33,8 +33,7 @@ export function pronounce(letters: Letter[]): string {
 }
 
 /** Some editions print no jinkim, yet ⲛⲧⲉ is still said "ente". They also join ϧⲉⲛ to its noun. */
-function findImpliedJinkim(letters: Letter[], word: string): number | null {
-  if (letters.some(({ marks }) => marks.includes(JINKIM))) return null;
+function findImpliedJinkim(word: string): number | null {
   const match = UNSUPPORTED_CONSONANT.exec(word);
   return match && (match[1]?.length ?? 0);
 }

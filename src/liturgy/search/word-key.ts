@@ -22,7 +22,7 @@ const LATIN_SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/y/g, 'i'],
   [/al+e+l(ou|u)ia/g, 'aleluia'],
   // ⲏ is written ee or i. But "Meer" must not find "mir", so German's ee takes the y just freed.
-  [/([mhlb]|sp)ee(?=r)|(s)ee(?=l|n?$)|(schn)ee/g, '$1$2$3y'],
+  [/([mb]|sp|(?:^|[^ckst])[hl])ee(?=r)|(s)ee(?=l|n?$)|(schn)ee/g, '$1$2$3y'],
   [/ee(?!e)/g, 'i'],
   [/-/g, ''],
   // ⲟⲩ is written w or ow before a vowel, and o elsewhere.
@@ -34,22 +34,13 @@ const LATIN_SPELLINGS: readonly (readonly [RegExp, string])[] = [
 
 const COPTIC = new RegExp(`[${COPTIC_LETTERS}]`);
 
-export type WordKey = { key: string; isArabic: boolean };
-
-export const wordKey = memoize((word): WordKey => {
-  const arabic = encode(plainArabicLetters(word), ARABIC_LETTERS, ARABIC_CODES);
-  if (arabic) return { key: arabic, isArabic: true };
-  const key = COPTIC.test(word) ? copticKey(word) : latinKey(word);
-  return {
-    key: key.replace(/(.)\1+/g, (run, char) => (countsOnce(char) ? char : run)),
-    isArabic: false,
-  };
-});
-
 /** Doubled letters count once. Digits do not, nor does r: "Herr" must not find "Herz". */
-export function countsOnce(char: string): boolean {
-  return !/[r\d]/.test(char);
-}
+const DOUBLED = /([^r\d])\1+/g;
+
+export const wordKey = memoize((word): string => {
+  const arabic = encode(plainArabicLetters(word), ARABIC_LETTERS, ARABIC_CODES);
+  return arabic || (COPTIC.test(word) ? copticKey(word) : latinKey(word)).replace(DOUBLED, '$1');
+});
 
 function copticKey(word: string): string {
   const letters = Array.from(spelling(expandAbbreviation(lettersOf(word))));
