@@ -5,7 +5,6 @@ import type { Verses } from './verses';
 
 const NUMBERING: Numbering = {
   '1Tim': { '6:22': '6:21' },
-  '3John': { '1:15': '1:14' },
 };
 
 /** The note after an epistle's last verse that says where it was written. */

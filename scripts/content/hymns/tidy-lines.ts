@@ -1,10 +1,10 @@
 import { tidySpaces } from '../sources/tidy-spaces';
 
-/** Tidy lines joined by `\n`, without empty ones or invisible direction marks. */
+/** Tidy lines joined by `\n`, without empty ones or invisible marks and control codes. */
 export function tidyLines(text: string): string {
   return text
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Cf}|(?!\s)\p{Cc}/gu, '')
     .split(/[\r\n]/)
     .map(tidySpaces)
     .filter(Boolean)

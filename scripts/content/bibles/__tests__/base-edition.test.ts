@@ -6,8 +6,8 @@ import { versesOf } from '../verses-of';
 const bibles = readBibles(new Map());
 
 describe('without any mirror', () => {
-  it('has the 31,102 verses of English numbering in Luther, and no other edition', () => {
-    expect(Object.values(bibles).map(({ size }) => size)).toEqual([31102, 0, 0, 0, 0]);
+  it('has the 31,102 English verses and 3 John 15 in Luther, and no other edition', () => {
+    expect(Object.values(bibles).map(({ size }) => size)).toEqual([31103, 0, 0, 0, 0]);
   });
 
   it.each([

@@ -64,8 +64,8 @@ describe.skipIf(mirrors === 'none')('verse-alignment.tsv', () => {
         book,
         addresses.find((address) => address !== '-')!,
       );
-      // The table lists these two by another edition's number.
-      const id = { '3John.1.15': '3John.1.14', 'PrAzar.1.1': 'PrAzar.1.2' }[listed] ?? listed;
+      // The table lists the Prayer of Azariah by Menge's number.
+      const id = listed === 'PrAzar.1.1' ? 'PrAzar.1.2' : listed;
       return COLUMNS.filter((edition, column) => {
         if (addresses[column] === '-') return false;
         const source = sourceAt(edition, book, addresses[column]!);

@@ -26,7 +26,6 @@ export const LUTHER_NUMBERING: Numbering = {
   Eph: { '2:14': ['2:14', 19, '2:15'] },
   '1Pet': { '4:8': ['4:7', 8, '4:8'] },
   '1John': { '2:14': ['2:13', 10, '2:14'], '5:7': ['5:7', 6, '5:8'] },
-  '3John': { '1:15': '1:14' },
 };
 
 /** Typing errors by English verse id. */
