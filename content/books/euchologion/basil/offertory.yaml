@@ -154,10 +154,10 @@ euchologion/offertory/great-is-patir:
     - { from: 3, de: "Der Herr hat geschworen, und es wird ihn nicht reuen: Du bist Priester in Ewigkeit nach der Ordnung Melchisedeks." }
     - { from: 4, de: "Unser heiliger Vater, der Hohepriester Papst Anba {pope}," }
     - { de: "und {partners:nom}:", cop: "ⲛⲉⲙ {partners}:", ar: "و{partners:acc}،" }
-    - { speaker: deacon, from: 14, when: bishop, de: "Der Gott des Himmels festige sie auf ihren Thronen, viele Jahre und friedvolle Zeiten hindurch.", fix: { cop: { "ⲉϥⲉ̀ϥⲉⲧⲁϫⲣⲱⲟⲩ": "ⲉϥⲉ̀ⲧⲁϫⲣⲱⲟⲩ" }, ar: { "كرسيهما": "كراسيهم" } } }
-    - { speaker: deacon, from: 15, when: not bishop, de: "Der Gott des Himmels festige ihn auf seinem Thron, viele Jahre und friedvolle Zeiten hindurch." }
-    - { speaker: deacon, from: 16, when: bishop, de: "Er beuge alle ihre Feinde bald unter ihre Füße.", fix: { ar: { "أقدامه أقدامهم": "أقدامهم" } } }
-    - { speaker: deacon, from: 17, when: not bishop, de: "Er beuge alle seine Feinde bald unter seine Füße." }
+    - { speaker: deacon, from: 14, when: bishop, de: "Der Gott des Himmels festige sie auf ihren Thronen, viele Jahre und friedvolle Zeiten,", fix: { cop: { "ⲉϥⲉ̀ϥⲉⲧⲁϫⲣⲱⲟⲩ": "ⲉϥⲉ̀ⲧⲁϫⲣⲱⲟⲩ" }, ar: { "كرسيهما": "كراسيهم" } } }
+    - { speaker: deacon, from: 15, when: not bishop, de: "Der Gott des Himmels festige ihn auf seinem Thron, viele Jahre und friedvolle Zeiten," }
+    - { speaker: deacon, from: 16, when: bishop, de: "und unterwerfe bald all ihre Feinde unter ihre Füße.", fix: { ar: { "أقدامه أقدامهم": "أقدامهم" } } }
+    - { speaker: deacon, from: 17, when: not bishop, de: "und unterwerfe bald all seine Feinde unter seine Füße." }
     - { speaker: deacon, from: 18, de: "Bittet Christus für uns, dass er uns unsere Sünden vergebe, in Frieden, nach seinem großen Erbarmen." }
     - { from: 19, de: "Gepriesen sei der Herr, Gott, in Ewigkeit. Amen." }
     - { from: 20, de: "Ihr Nationen alle, preist den Herrn; preisen sollen ihn alle Völker. Denn sein Erbarmen steht fest über uns, und die Wahrheit des Herrn bleibt in Ewigkeit. Amen. Halleluja." }
@@ -172,9 +172,9 @@ euchologion/offertory/great-bidding:
     - { from: 3, de: "des wahren Hirten nach dem Bild des Priestertums Melchisedeks und Aarons, des Nachfolgers des Apostels Markus, des Papstes und Patriarchen der großen Stadt Alexandrien und ihrer Städte, des Geliebten Christi;" }
     - { from: 4, de: "dass er das Leben und das Wohlergehen unseres geehrten Vaters bewahre, des Hohenpriesters Papst Anba {pope}," }
     - { de: "und {partners:gen}.", cop: "ⲛⲉⲙ {partners}:", ar: "و{partners:gen}،" }
-    - { from: 14, de: "Jesus Christus, das wahre Lamm und der gute Hirt, festige ihn auf seinem Thron, viele Jahre und friedvolle Zeiten hindurch." }
-    - { speaker: deacon, from: 15, when: bishop, de: "Er beuge alle ihre Feinde bald unter ihre Füße.", fix: { ar: { "أقدامه أقدامهم": "أقدامهم" } } }
-    - { speaker: deacon, from: 16, when: not bishop, de: "Er beuge alle seine Feinde bald unter seine Füße." }
+    - { from: 14, de: "Jesus Christus, das wahre Lamm und der gute Hirt, festige ihn auf seinem Thron, viele Jahre und friedvolle Zeiten," }
+    - { speaker: deacon, from: 15, when: bishop, de: "und unterwerfe bald all ihre Feinde unter ihre Füße.", fix: { ar: { "أقدامه أقدامهم": "أقدامهم" } } }
+    - { speaker: deacon, from: 16, when: not bishop, de: "und unterwerfe bald all seine Feinde unter seine Füße." }
     - { speaker: deacon, from: 17, when: bishop, de: "Und er gebe ihnen eine ruhige, frohe Zeit." }
     - { speaker: deacon, from: 18, when: not bishop, de: "Und er gebe ihm eine ruhige, frohe Zeit." }
     - { speaker: deacon, from: 19, de: "Dass er die Bitten und Gebete annehme, die seine Heiligen allezeit zu unserem Besten darbringen," }
@@ -183,7 +183,7 @@ euchologion/offertory/great-bidding:
 euchologion/offertory/covering:
   rows:
     - { lacking: { de: "Das stille Gebet der Darbringung an den Sohn", en: "The silent prayer of oblation to the Son", ar: "أوشية التقدمة السرية للابن" } }
-    - { rubric: { de: "Der Priester verhüllt Patene und Kelch, breitet das Prospharin darüber und betet still die Lossprechung an den Sohn.", en: "The priest covers the paten and the chalice, spreads the prospherin over them and silently prays the absolution to the Son.", ar: "يغطي الكاهن الصينية والكأس، ويبسط عليهما الإبروسفارين، ويصلي تحليل الابن في سرّه." } }
+    - { rubric: { de: "Der Priester verhüllt Patene und Kelch, breitet das Prospharin darüber und betet die Lossprechung an den Sohn: hier still, am Altar und ohne Antwort des Volkes.", en: "The priest covers the paten and the chalice, spreads the prospherin over them and prays the absolution to the Son: here silently, at the altar and without the people's response.", ar: "يغطي الكاهن الصينية والكأس، ويبسط عليهما الإبروسفارين، ويصلي تحليل الابن، وهو هنا سرًّا عند المذبح ودون مرد الشعب." } }
     - { include: common/absolution-to-the-son, open: never }
 
 euchologion/offertory/sotis:

@@ -154,7 +154,7 @@ euchologion/shared/bow-your-heads:
 euchologion/shared/let-us-attend:
   source: "copticio:liturgy/prayers-after-fraction"
   rows:
-    - { speaker: deacon, copFrom: 14, arFrom: 16, de: "Lasst uns aufmerken in der Furcht Gottes. Amen." }
+    - { speaker: deacon, copFrom: 14, arFrom: 16, de: "Lasst uns in Gottesfurcht aufmerken. Amen." }
     - { speaker: priest, copFrom: 15, arFrom: 17, de: "Friede sei mit allen." }
     - { speaker: people, copFrom: 16, arFrom: 18, de: "Und mit deinem Geist." }
 
@@ -163,7 +163,7 @@ euchologion/shared/saved-indeed:
   rows:
     - { rubric: { de: "Der Priester betet still die kurzen Fürbitten für den Frieden und für die Väter und spricht dann laut:", en: "The priest prays the short litanies of peace and of the fathers silently, then says aloud:", ar: "يصلي الكاهن أوشيتي السلام والآباء الصغيرتين في سرّه، ثم يرفع صوته:" } }
     - { speaker: priest, copFrom: 31, arFrom: 35, de: "Gedenke, o Herr, unserer Versammlungen. Segne sie." }
-    - { speaker: deacon, copFrom: 32, arFrom: 36, de: "Du bist erlöst. Amen. Und mit deinem Geist. Lasst uns aufmerken in der Furcht Gottes." }
+    - { speaker: deacon, copFrom: 32, arFrom: 36, de: "Du bist erlöst. Amen. Und mit deinem Geist. Lasst uns in Gottesfurcht aufmerken." }
     - { speaker: people, copFrom: 33-34, arFrom: 37-38, de: "Amen. Herr, erbarme dich. (dreimal)" }
 
 euchologion/shared/holies-for-the-holy:

@@ -22,7 +22,7 @@ euchologion/word:
     - include: common/litany-of-the-gospel
     - { rubric: { de: "Am Palmsonntag werden vier Evangelien gelesen. Der zweite Psalm gehört vor das vierte.", en: "On Palm Sunday four Gospels are read. The second psalm belongs before the fourth.", ar: "تُقرأ في أحد الشعانين أربعة أناجيل، والمزمور الثاني موضعه قبل الإنجيل الرابع." }, when: palm-sunday }
     - { slot: psalm, office: liturgy }
-    - { include: common/psalm-trailer, when: bishop }
+    - include: common/psalm-trailer
     - include: common/psalm-response
     - include: common/before-the-gospel
     - { slot: gospel, office: liturgy }
