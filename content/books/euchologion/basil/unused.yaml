@@ -47,7 +47,6 @@ unused:
   "copticio:liturgy/gospel-response": duplicate
   "copticio:liturgy/intro-to-creed": duplicate
   "copticio:liturgy/creed": duplicate
-  "copticio:liturgy/fraction": duplicate
   "copticio:liturgy/lords-prayer": duplicate
   "7tunes:Liturgy/LiturgyOfTheBelievers/StBasil/AgiosAgiosAgios": duplicate
   "7tunes:Liturgy/LiturgyOfTheBelievers/StBasil/Anaphora": duplicate
