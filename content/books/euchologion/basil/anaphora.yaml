@@ -45,7 +45,7 @@ euchologion/basil/anaphora:
   rows:
     - include: common/anaphora-dialogue
     - include: euchologion/basil/meet-and-right
-    - include: common/aspasmos-watos
+    - { include: common/aspasmos-watos, open: never }
     - include: common/sanctus
     - include: euchologion/basil/holy
     - include: euchologion/basil/institution

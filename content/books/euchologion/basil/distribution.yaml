@@ -109,5 +109,5 @@ euchologion/distribution/dismissal:
   rows:
     - { rubric: { de: "Der Priester reinigt die Gefäße, entlässt den Engel des Opfers und besprengt das Volk mit Wasser.", en: "The priest cleanses the vessels, dismisses the angel of the sacrifice and sprinkles the people with water.", ar: "يغسل الكاهن الأواني، ويصرف ملاك الذبيحة، ويرش الشعب بالماء." } }
     - { lacking: { de: "Das Gebet zur Entlassung des Engels des Opfers", en: "The prayer that dismisses the angel of the sacrifice", ar: "صلاة صرف ملاك الذبيحة" } }
-    - include: common/concluding-hymn
+    - { include: common/concluding-hymn, when: not lenten-weekday-hymns }
     - include: common/short-blessing
