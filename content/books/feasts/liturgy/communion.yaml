@@ -51,7 +51,7 @@ common/psalm-150:
     - { copFrom: "16,2", arFrom: "2,2,16", de: "Halleluja, Halleluja. Ehre sei dir, unser Gott. Halleluja." }
     - { include: common/psalm-150/refrain, key: refrain-15 }
     - { include: feasts/resurrection/liturgy/refrain, key: 29th-15, inline: true, when: verses-of-the-29th }
-    - { copFrom: "17,2", arFrom: "2,2,17", de: "Halleluja, Halleluja. Die Ehre gebührt unserem Gott. Halleluja." }
+    - { copFrom: "17,2", arFrom: "2,2,17", de: "Halleluja, Halleluja. Die Ehre gehört unserem Gott. Halleluja." }
     - { from: 18, de: "Jesus Christus, Sohn Gottes, erhöre uns und erbarme dich unser." }
     - { include: common/psalm-150/refrains, open: never }
 
