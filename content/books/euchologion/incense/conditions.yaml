@@ -12,7 +12,7 @@ conditions:
   verses-of-nativity: nativity-season and not circumcision
   verses-of-theophany: theophany-season and not cana
   verses-of-entry-egypt: entry-egypt and not ascension and not pentecost
-  verses-of-resurrection: easter:0..38 and not entry-egypt
+  verses-of-resurrection: easter:0..38 and not entry-egypt and not annunciation
   verses-of-ascension: easter:39..48 and not verses-of-entry-egypt
   verses-of-the-29th: monthly-29th and tune:joyful and not holy-fifty and not nativity-season and not annunciation
   verses-of-st-mary: mary-fast and tune:annual or st-mary and not day:21 and tune:annual or dormition and tune:annual or date:10-21 and tune:annual
@@ -31,6 +31,7 @@ unused:
   "copticio:incense/litany-oblations": duplicate
   "copticio:incense/trisagion": duplicate
   "copticio:incense/lord-prayer-*": duplicate
+  "copticio:incense/gospel-response": duplicate
   "copticio:incense/creed": duplicate
   "copticio:incense/litany-gospel": duplicate
   "copticio:incense/litany-peace": duplicate

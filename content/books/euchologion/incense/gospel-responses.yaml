@@ -109,6 +109,7 @@ feasts/responses/gospel/annunciation:
 feasts/responses/gospel/lent:
   title: { de: "Antwortgesang zum Evangelium: Große Fastenzeit", ar: "مرد الإنجيل: الصوم الكبير", en: "Gospel response: Great Lent" }
   source: coptish:liturgy-st-basil/00-matins-raising-of-incense/18-the-gospel-response
+  skip: { duplicate: "3-5" }
   rows:
     - { speaker: people, from: 2, de: "Vater unser, der du bist in den Himmeln, geheiligt werde dein Name. Dein Reich komme. Denn dein ist die Herrlichkeit in Ewigkeit." }
 
@@ -205,8 +206,6 @@ euchologion/incense/to-him-is-due:
 euchologion/incense/gospel-response:
   title: { de: "Antwortgesang zum Evangelium", ar: "مرد الإنجيل", en: "Gospel response" }
   source: coptish:liturgy-st-basil/00-matins-raising-of-incense/18-the-gospel-response
-  sources: { io: "copticio:incense/gospel-response" }
-  skip: { duplicate: "io:1-2,4" }
   rows:
     - choose:
         - { include: feasts/responses/gospel/nayrouz, inline: true, when: nayrouz-season }
@@ -225,6 +224,7 @@ euchologion/incense/gospel-response:
         - { include: feasts/responses/gospel/jonah-wednesday, inline: true, when: easter:-67 }
         - { include: feasts/responses/gospel/jonah-feast, inline: true, when: jonah-feast }
         - { include: feasts/responses/gospel/annunciation, inline: true, when: annunciation }
+        - { include: feasts/lent/liturgy/gospel-response, inline: true, when: lenten-weekday-rite }
         - { include: feasts/responses/gospel/lent, inline: true, when: great-lent or easter:-57..-56 }
         - { include: feasts/responses/gospel/lazarus-saturday, inline: true, when: lazarus-saturday }
         - { include: feasts/responses/gospel/palm-sunday-vespers, inline: true, when: palm-sunday and in:vespers }
@@ -238,11 +238,9 @@ euchologion/incense/gospel-response:
         - { include: feasts/responses/gospel/st-mary-vespers, inline: true, when: verses-of-st-mary and in:vespers }
         - { include: feasts/responses/gospel/st-mary-matins, inline: true, when: verses-of-st-mary }
         - { include: feasts/responses/gospel/annual, inline: true }
-    - { speaker: people, from: 3, de: "Tritt für uns ein, du unser aller Herrin, Gottesgebärerin Maria, Mutter unseres Erlösers, dass er uns unsere Sünden vergebe.", when: saints-in-gospel-response }
-    - { from: 4, de: "Tritt für uns ein, o heiliger Erzengel Michael, Fürst der Himmlischen, dass er uns unsere Sünden vergebe.", when: saints-in-gospel-response }
-    - { from: "io:3", de: "Bitte den Herrn für uns, o Gottesschauer und Evangelist, Anba Markus, du Apostel, dass er uns unsere Sünden vergebe.", when: saints-in-gospel-response }
-    - { from: 5, de: "Bittet den Herrn für uns, meine Herren und Väter, die ihr eure Kinder liebt, Anba Bischoi und Anba Paul, dass er uns unsere Sünden vergebe.", fix: { ar: { "طلبا": "اطلبا" } }, when: st-bishoy }
-    - { from: 6, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie." }
+    - { include: common/liturgy-gospel-response/saints, inline: true, when: saints-in-gospel-response }
+    - { include: common/liturgy-gospel-response/saints, key: saints-on-request, when: not saints-in-gospel-response, open: never }
+    - { speaker: people, from: 6, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie." }
 
 feasts/responses/gospel:
   title: { de: "Antwortgesänge zum Evangelium im Weihrauchgebet", ar: "مردات الإنجيل في رفع البخور", en: "Gospel responses of the incense" }

@@ -7,6 +7,12 @@ euchologion/vespers:
     - { rubric: { de: "In der Karwoche werden stattdessen die Stunden des Pascha gebetet.", en: "In Holy Week the hours of Pascha are prayed instead.", ar: "في أسبوع الآلام تُصلى سواعي البصخة بدلًا منه." }, when: pascha-replaces-incense }
     - { link: feasts/holy-week, when: pascha-replaces-incense }
     - { include: euchologion/incense/evening-order }
+    - { include: feasts/palm-sunday/liturgy/evlogimenos, when: palm-sunday }
+    - { include: feasts/palm-sunday/procession/exposition, when: palm-sunday }
+    - { include: feasts/cross/liturgy/etaven-ni-eskhai, when: cross }
+    - { include: feasts/cross/procession/first-exposition, when: cross }
+    - { include: feasts/cross/procession/second-exposition, when: cross }
+    - { rubric: { de: "Am Fest eines Heiligen kann hier sein Lobpreis gesungen werden.", en: "On a saint's feast, the veneration may be sung here.", ar: "في أعياد القديسين يمكن أن يقال التمجيد هنا." } }
     - { link: hymns/veneration }
     - { include: euchologion/incense/gospel-litany }
     - { slot: psalm, office: vespers }
@@ -50,6 +56,9 @@ euchologion/matins:
     - { include: euchologion/incense/trisagion-to-creed }
     - { slot: prophecy, office: matins, when: lenten-weekday-rite or lazarus-saturday }
     - { include: euchologion/incense/lent-litanies, when: lenten-weekday-rite }
+    - { include: feasts/palm-sunday/procession, when: palm-sunday }
+    - { include: feasts/cross/procession, when: cross, open: date:01-17 or date:07-10 }
+    - { include: feasts/pentecost/procession, when: pentecost }
     - { include: euchologion/incense/gospel-litany }
     - { slot: psalm, office: matins }
     - { include: euchologion/incense/after-the-psalm }
