@@ -73,7 +73,7 @@ sacraments/matrimony/crowning:
     - { speaker: people, from: 18, de: "Amen.", cop: "Ⲁ̀ⲙⲏⲛ.", ar: "آمين." }
     - { speaker: priest, from: 19, de: "Kronen erhabener und unvergänglicher Herrlichkeit. Amen." }
     - { speaker: people, from: 20, de: "Amen.", cop: "Ⲁ̀ⲙⲏⲛ.", ar: "آمين." }
-    - { speaker: priest, from: 21, de: "Kronen eines guten Glaubens, dem nichts widersteht und den nichts bekämpft; und segne all ihre Werke. Amen." }
+    - { speaker: priest, from: 21, de: "Kronen eines guten Glaubens, unbestritten und unangefochten; und segne all ihre Werke. Amen." }
     - { speaker: people, from: 22, de: "Amen.", cop: "Ⲁ̀ⲙⲏⲛ.", ar: "آمين." }
     - { speaker: priest, from: 23, de: "Denn du bist der Geber alles Guten, Christus, unser Gott, und dir gebühren die Herrlichkeit und die Ehre mit deinem guten Vater und deinem lebenspendenden, dir wesensgleichen Heiligen Geist, jetzt und allezeit und in alle Ewigkeit. Amen.", fix: { ar: { "أمين": "آمين" } } }
     - { speaker: people, from: 24, de: "Amen.", cop: "Ⲁ̀ⲙⲏⲛ.", ar: "آمين." }
