@@ -1,0 +1,24 @@
+psalmody/lent/ode:
+  title: { de: "Der Hos der Großen Fastenzeit", ar: "هوس الصوم الكبير", en: "The Lenten Hoos" }
+  hymn: true
+  source: "7tunes:LentPraises/MidnightPraises/Hymns/LentOde"
+  skip: { duplicate: "1,18-21" }
+  rows:
+    - include: psalmody/kiahk/ode/opening
+    - { speaker: people, from: 2, de: "Wohin soll ich gehen vor deinem Geist, und wohin fliehen vor deinem Angesicht? Steige ich zum Himmel hinauf, so bist du dort; steige ich in die Unterwelt hinab, so bist du auch dort. Nehme ich mir am Morgen Flügel, erhebe sie und wohne am Ende des Meeres, so führt mich auch dort deine Hand, und deine Rechte hält mich. Halleluja.", fix: { ar: { "وجهكِ": "وجهكَ", " (مزمور 7:139-10)": "" } } }
+    - { from: 3, de: "Preise den Herrn, meine Seele, und alles in mir preise seinen heiligen Namen. Preise den Herrn, meine Seele, und vergiss keinen seiner Lobpreise. Er vergibt dir all deine Missetaten und heilt all deine Krankheiten. Halleluja.", fix: { ar: { " (مزمور 1:103-3)": "" } } }
+    - { from: 4, de: "Wenn du auf die Missetaten achtest, o Herr, Herr, wer kann bestehen? Denn bei dir ist die Vergebung. Um deines Namens willen habe ich auf dich geharrt, o Herr; meine Seele hat auf dein Gesetz geharrt. Halleluja.", fix: { ar: { "أن كنت": "إن كنت", " (مزمور 3:130-5)": "" } } }
+    - { from: 5, de: "Wie ein Vater seinen Kindern barmherzig ist, so ist der Herr denen barmherzig, die ihn fürchten. So hoch der Himmel über der Erde ist, so stark hat der Herr sein Erbarmen gemacht über alle, die ihn fürchten. Halleluja.", fix: { ar: { " (مزمور 13:103، 11)": "" } } }
+    - { from: 6, de: "Selig, denen die Missetaten erlassen und deren Sünden bedeckt sind. Selig der Mann, dem der Herr keine Sünde anrechnet und in dessen Mund kein Trug ist. Halleluja.", fix: { ar: { " (مزمور 1:32-2)": "" } } }
+    - { from: 7, de: "Ich sprach: „Ich will auf meinen Weg achten, dass ich nicht sündige mit meiner Zunge. Ich habe eine Wache vor meinen Mund gestellt, als der Sünder mir gegenübertrat.“ Halleluja.", fix: { ar: { "\\”": "\"", "أني": "إني", " (مزمور 1:39)": "" } } }
+    - { from: 8, de: "Dient dem Herrn mit Freude; tretet mit Jubel vor ihn. Erkennt, dass der Herr Gott ist: Er hat uns gemacht und nicht wir selbst. Wir sind sein Volk und die Schafe seiner Herde. Halleluja.", fix: { ar: { " (مزمور 2:100-3)": "" } } }
+    - { from: 9, de: "Erbarme dich meiner, o Gott, erbarme dich meiner, denn auf dich vertraut meine Seele; auf den Schatten deiner Flügel vertraue ich, bis das Unrecht vorüber ist. Halleluja.", fix: { ar: { " (مزمور 1:57)": "" } } }
+    - { from: 10, de: "Dein Angesicht habe ich gesucht; nach deinem Angesicht, o Herr, verlange ich. Wende dein Angesicht nicht von mir ab, und kehre dich nicht im Zorn gegen deinen Knecht. Sei mein Helfer; verstoße mich nicht und verwirf mich nicht, Gott, mein Erlöser. Denn mein Vater und meine Mutter haben mich verlassen, der Herr aber hat mich aufgenommen. Halleluja.", fix: { ar: { " (مزمور 8:27-10)": "" } } }
+    - { from: 11, de: "Gib mir, o Herr, ein Gesetz auf dem Weg deiner Rechte, so will ich es allezeit suchen. Gib mir Einsicht, so will ich dein Gesetz erforschen. Halleluja.", fix: { ar: { " (مزمور 33:119-34)": "" } } }
+    - { from: 12, de: "Ich will dem Herrn singen und spielen. Höre, o Herr, meine Stimme, mit der ich dich rufe. Erbarme dich meiner und erhöre mich, denn zu dir hat mein Herz gesprochen. Halleluja.", fix: { ar: { " (مزمور 6:27-7، 8)": "" } } }
+    - { from: 13, de: "Höre, o Gott, mein Flehen; achte auf mein Gebet. Denn du, o Gott, hast meine Gebete gehört; du hast denen ein Erbe gegeben, die deinen Namen fürchten. Halleluja.", fix: { ar: { " (مزمور 1:61، 5)": "" } } }
+    - { from: 14, de: "Rette deinen Knecht, mein Gott, der auf dich vertraut. Erbarme dich meiner, o Herr, denn den ganzen Tag rufe ich zu dir. Erfreue die Seele deines Knechtes, denn zu dir, o Herr, erhebe ich meine Seele. Denn du, o Herr, bist gut. Halleluja.", fix: { ar: { " (مزمور 2:86-5)": "" } } }
+    - { from: 15, de: "Gott sei uns barmherzig und segne uns; er lasse sein Angesicht über uns erscheinen und erbarme sich unser, damit man auf Erden deinen Weg erkenne und unter allen Völkern dein Heil. Halleluja.", fix: { ar: { " (مزمور 1:67-2)": "" } } }
+    - { from: 16, de: "Meine Seele wird leben und dich loben, und deine Urteile werden mir helfen. Ich habe mich verirrt wie ein verlorenes Schaf; suche deinen Knecht, denn deine Gebote habe ich nicht vergessen. Halleluja.", fix: { ar: { " (مزمور 175:119-176)": "" } } }
+    - { from: 17, de: "Der Himmel der Himmel gehört dem Herrn, die Erde aber hat er den Menschenkindern gegeben. Nicht die Toten loben dich, o Herr, und keiner, der in die Unterwelt hinabsteigt; wir aber, die Lebenden, preisen dich, o Herr, von nun an und in Ewigkeit. Halleluja.", fix: { ar: { " (مزمور 16:115-18)": "" } } }
+    - include: psalmody/kiahk/ode/closing
