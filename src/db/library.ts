@@ -2,7 +2,7 @@ import { compose, type Composed } from '@/liturgy/compose/compose';
 import type { TextRequest } from '@/liturgy/compose/composition';
 import type { Shelf, Wants } from '@/liturgy/compose/shelf';
 import type { Catalog } from '@/types/catalog';
-import type { Section, Verse } from '@/types/content';
+import type { Verse } from '@/types/content';
 import type { BibleId } from '@/types/scripture';
 
 import { selectCatalog } from './catalog-queries';
@@ -25,10 +25,6 @@ export class Library {
 
   static async open(db: Database): Promise<Library> {
     return new Library(db, await selectCatalog(db));
-  }
-
-  section(id: string | null): Section | undefined {
-    return id === null ? undefined : this.shared.sections.get(id);
   }
 
   /** The text at once, if all that it needs is at hand. */

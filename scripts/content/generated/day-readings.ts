@@ -37,7 +37,7 @@ export function dayReadingsDrafts(katameros: Map<string, Reading[]>, written: Dr
     const blocks = [absence, ...serviceLinks(office, written), ...readings];
     const nextId = { vespers: 'matins', matins: 'liturgy' }[office];
     const draft = textDraft(dayReadingsId(office), readingsTitles(office), blocks);
-    return { ...draft, nextId: nextId ? dayReadingsId(nextId) : null };
+    return { ...draft, sets: 'readings', nextId: nextId ? dayReadingsId(nextId) : null };
   });
   // The hours of Holy Week are reached from Home on their days, and from the Holy Week folder.
   const everyday = texts.filter(({ id }) => /\/(vespers|matins|liturgy)$/.test(id));

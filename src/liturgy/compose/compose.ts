@@ -17,7 +17,13 @@ import { cellsOf, type Shelf, type Wants } from './shelf';
 
 const OTHER_FORMS = { de: 'Andere Formen', ar: 'صيغ أخرى', en: 'Other forms' };
 
-export type Composed = { rows: Row[]; wants: Wants; isCut: boolean };
+export type Composed = {
+  rows: Row[];
+  wants: Wants;
+  isCut: boolean;
+  section?: Section;
+  next?: Section;
+};
 
 /**
  * Turns stored blocks into the rows of one day. The rows are complete once `wants` is empty;
@@ -29,7 +35,8 @@ export function compose(request: TextRequest, shelf: Shelf, catalog: Catalog): C
   const scope = { path: id, headingId: id, level: 0, ...onDay(text, request.date, []) };
   const section = text.need('blocks', id) && shelf.sections.get(id);
   if (section) addSection(text, section, { id, isOpen: true }, scope);
-  return { rows: text.rows, wants: text.wants, isCut: text.isFull };
+  const next = shelf.sections.get(section?.nextId ?? '');
+  return { rows: text.rows, wants: text.wants, isCut: text.isFull, section, next };
 }
 
 /** The day that a text is assembled for: its own, if it has one, in the year of `date`. */

@@ -1,0 +1,2 @@
+/** React Native reports no hardware keys outside text fields. */
+export function useKeys(): void {}
