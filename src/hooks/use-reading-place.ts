@@ -61,22 +61,26 @@ export function useReadingPlace({ rows, date, layout, startRowId }: Reading): Re
   });
   useLayoutEffect(() => keepPlace(), [shape]);
 
-  const scrollBy = (screens: number) => (): void => {
+  function scrollBy(screens: number): void {
     const { scroll = 0, scrollLength = 0 } = listRef.current?.getState() ?? {};
-    void listRef.current?.scrollToOffset({
-      offset: Math.max(0, scroll + screens * scrollLength),
-      animated: false,
-    });
-  };
+    const offset = Math.max(0, scroll + screens * scrollLength);
+    void listRef.current?.scrollToOffset({ offset, animated: false });
+  }
   useKeys(
     {
-      PageDown: scrollBy(0.85),
-      PageUp: scrollBy(-0.85),
-      ArrowDown: scrollBy(0.1),
-      ArrowUp: scrollBy(-0.1),
+      PageDown: () => scrollBy(0.85),
+      PageUp: () => scrollBy(-0.85),
+      ArrowDown: () => scrollBy(0.1),
+      ArrowUp: () => scrollBy(-0.1),
     },
     isFocused,
   );
+
+  // Coming back from a link makes this text the one to continue again.
+  const rememberAgain = useEffectEvent(() => {
+    if (topRow.current) remember(topRow.current);
+  });
+  useLayoutEffect(() => rememberAgain(), [isFocused]);
 
   return {
     listRef,

@@ -6,3 +6,6 @@ import { createStore } from './create-store';
 export const pickedDayStore = createStore<IsoDate | null>(null);
 
 export const sideMenuStore = createStore(false);
+
+/** Where in the window the heading ends that was last opened or collapsed. */
+export const foldStore = createStore({ bottom: 0 });

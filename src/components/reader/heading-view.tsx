@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,11 +10,13 @@ import { useAppearance } from '@/hooks/use-appearance';
 import { useCatalog } from '@/hooks/use-library';
 import { formatReference } from '@/liturgy/format-reference';
 import { togglePrayer } from '@/stores/expansion-stores';
+import { foldStore } from '@/stores/shell-stores';
 import type { HeadingRow } from '@/types/row';
 
 export function HeadingView({ row, dayName }: { row: HeadingRow; dayName?: string }): ReactElement {
   const { t } = useTranslation('reader');
   const { colours, lang } = useAppearance();
+  const frame = useRef<View>(null);
   const bible = useCatalog().translations.find(({ id }) => id === row.standInBible)?.name;
   const badge =
     row.unreviewed && t(row.unreviewed === 'text' ? 'unreviewed' : 'unreviewedFormulas');
@@ -32,13 +34,23 @@ export function HeadingView({ row, dayName }: { row: HeadingRow; dayName?: strin
     </View>
   );
   return (
-    <View role="heading" {...{ 'aria-level': Math.min(row.level + 1, 6) }} style={styles.heading}>
+    <View
+      ref={frame}
+      role="heading"
+      {...{ 'aria-level': Math.min(row.level + 1, 6) }}
+      style={styles.heading}
+    >
       {row.level === 0 ? (
         words
       ) : (
         <Tappable
           aria-expanded={!row.collapsed}
-          onPress={() => togglePrayer(row)}
+          onPress={() => {
+            frame.current?.measureInWindow((_x, y, _width, height) =>
+              foldStore.set({ bottom: y + height }),
+            );
+            togglePrayer(row);
+          }}
           style={[styles.button, { backgroundColor: colours.card, borderColor: colours.border }]}
         >
           {words}

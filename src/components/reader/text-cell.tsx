@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, Text, View } from 'react-native';
 
 import type { Column } from '@/constants/column-layout';
+import { fitWords } from '@/constants/fit-words';
 import { SCRIPT_METRICS } from '@/constants/theme';
 import { useAppearance } from '@/hooks/use-appearance';
 import { localDigits } from '@/liturgy/digits';
@@ -25,7 +26,10 @@ export function TextCell({
   const style = {
     width,
     fontFamily,
-    fontSize: fontSize * size,
+    fontSize:
+      lang === 'ar' || !words
+        ? fontSize * size
+        : fitWords(words, lang === 'cop' && !isLatin ? 'coptic' : 'latin', width, fontSize),
     lineHeight: Math.round(fontSize * size * leading),
     color: colours[ink],
     ...(lang === 'ar' ? RIGHT_TO_LEFT : LEFT_TO_RIGHT),

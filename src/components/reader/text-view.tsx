@@ -16,6 +16,7 @@ import type { Section } from '@/types/content';
 
 import { ReaderToolbar } from './reader-toolbar';
 import { RowView } from './row-view';
+import { Unfolding } from './unfolding';
 
 type TextViewProps = {
   text: Composed;
@@ -87,6 +88,7 @@ export function TextView({
           }
         />
       </View>
+      {!isCut && <Unfolding />}
     </>
   );
 }

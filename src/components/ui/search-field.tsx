@@ -12,7 +12,7 @@ type SearchFieldProps = { label: string; value: string; onChange: (value: string
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colours } = useAppearance();
+  const { colours, isRtl } = useAppearance();
   const input = useRef<TextInput>(null);
   function clear(): void {
     onChange('');
@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
-        style={[styles.input, { color: colours.text }]}
+        style={[styles.input, { color: colours.text, textAlign: isRtl ? 'right' : 'left' }]}
       />
       {value !== '' && (
         <IconButton icon="close" label={t('clearSearch')} onPress={clear} hasTooltip />
