@@ -11,6 +11,7 @@
     - 7tunes:LentPraises/*
     - 7tunes:Pascha/*
     - 7tunes:Veneration/*
+    - 7tunes:Doxologies/*Melody
     - 7tunes:Liturgy/Distribution/Melodies/*
     - 7tunes:RaisingOfIncense/PalmSundayProcession/*
   whole: ["*Litan*", "7tunes:Pascha/Friday/FridayDay/*Exposition*"]

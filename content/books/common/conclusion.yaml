@@ -37,7 +37,7 @@ euchologion/incense/conclusion:
     - { copFrom: "ascension:1@4-", arFrom: "ascension:1@3-", de: "der von den Toten auferstanden und in die Himmel aufgefahren ist und sich zur Rechten seines Vaters gesetzt hat:", fix: { cop: { "ⲧⲱⲛϥ": "ⲁϥⲧⲱⲛϥ" } }, when: verses-of-ascension }
     - { copFrom: "pentecost:1@4-12", arFrom: "pentecost:1@4-11", de: "der auferstanden und aufgefahren ist und uns den Tröster gesandt hat, den Geist der Wahrheit:", when: pentecost }
     - { copFrom: "transfiguration:1@5-10", arFrom: "transfiguration:1@5-10", de: "Sohn Gottes, der auf dem Berg Tabor verklärt wurde:", when: transfiguration }
-    - { copFrom: "monthly:1@5-24", arFrom: "monthly:1@5-21", de: "Sohn Gottes, der aus der Jungfrau Fleisch angenommen hat, den die Jungfrau in Bethlehem in Judäa geboren hat und der am dritten Tag von den Toten auferstanden ist:", fix: { ar: { ",": "، " } }, when: verses-of-the-29th }
+    - { copFrom: "monthly:1@5-24", arFrom: "monthly:1@5-21", de: "Sohn Gottes, der aus der Jungfrau Fleisch angenommen hat, den die Jungfrau in Betlehem in Judäa geboren hat und der am dritten Tag von den Toten auferstanden ist:", fix: { ar: { ",": "، " } }, when: verses-of-the-29th }
 
 euchologion/incense/conclusion/bishops:
   title: { de: "Schlussgesang vor dem Papst oder einem Bischof", ar: "لحن الختام في حضور البابا أو الأسقف", en: "Concluding hymn before the Pope or a bishop", cop: "Ⲁⲕϭⲓ ⲧ̀ⲭⲁⲣⲓⲥ" }
@@ -60,15 +60,15 @@ feasts/responses/conclusion/nativity:
   source: 7tunes:RaisingOfIncense/NativityConcludingCannon
   skip: { duplicate: "10-11" }
   rows:
-    - { speaker: people, from: 1, de: "Als unser Herr Jesus Christus in Bethlehem in Judäa geboren wurde, siehe, da kamen Weise aus dem Osten nach Jerusalem. Sie beteten Gott an, der Fleisch angenommen hat und Mensch geworden ist. Sie öffneten ihre Schätze und brachten ihm Gaben dar: erlesenes Gold als dem König der Zeiten, Weihrauch als Gott, und Myrrhe brachten sie für seinen Tod.", fix: { cop: { "ϩⲁⲛⲙⲅⲟⲥ": "ϩⲁⲛⲙⲁⲅⲟⲥ" }, ar: { "صار انسان": "وصار إنسانًا" } } }
+    - { speaker: people, from: 1, de: "Als unser Herr Jesus Christus in Betlehem in Judäa geboren wurde, siehe, da kamen Weise aus dem Osten nach Jerusalem. Sie beteten Gott an, der Fleisch angenommen hat und Mensch geworden ist. Sie öffneten ihre Schätze und brachten ihm Gaben dar: erlesenes Gold als dem König der Zeiten, Weihrauch als Gott, und Myrrhe brachten sie für seinen Tod.", fix: { cop: { "ϩⲁⲛⲙⲅⲟⲥ": "ϩⲁⲛⲙⲁⲅⲟⲥ" }, ar: { "صار انسان": "وصار إنسانًا" } } }
     - { from: 2, de: "Kommt, alle Völker, lasst uns den anbeten, der zur Rettung unserer Seelen geboren wurde.", fix: { cop: { "ⲉⲑⲛⲉⲟⲥ": "ⲉⲑⲛⲟⲥ" } } }
     - { from: 3, de: "Ehre sei dem Vater und dem Sohn und dem Heiligen Geist." }
     - { from: 4, de: "Als unser Herr Jesus Christus von der heiligen Jungfrau geboren wurde, machte er den Trug des Teufels zunichte. Dem Menschengeschlecht ging das Licht auf durch die Geburt voller Herrlichkeit.", fix: { ar: { ", ،": "،" } } }
     - { from: 5, de: "Darum verherrlichen wir ihn in ungeheucheltem Glauben, rühmen uns mit den Weisen, jubeln mit den Hirten, rufen und sprechen: Kommt, alle Völker, lasst uns den anbeten, der zur Rettung unserer Seelen geboren wurde.", fix: { cop: { "ⲉⲑⲛⲉⲟⲥ": "ⲉⲑⲛⲟⲥ" }, ar: { "مهليلين": "متهللين" } } }
     - { from: 6, de: "Jetzt und allezeit und in alle Ewigkeit. Amen." }
-    - { from: 7, de: "Groß ist die Gnade dessen, der uns heute geboren wurde. Die Hirten, die Weisen und die Engel gesellten sich zu den Menschen. Sie gingen den Weisen voran, bis diese nach Bethlehem kamen, und die fremden Völker erlangten dein Erscheinen.", fix: { cop: { "ϩ̀ⲙⲟⲩⲧ": "ϩⲙⲟⲧ", "ⲑⲗⲉⲉⲛ": "ⲑⲗⲉⲉⲙ" } } }
+    - { from: 7, de: "Groß ist die Gnade dessen, der uns heute geboren wurde. Die Hirten, die Weisen und die Engel gesellten sich zu den Menschen. Sie gingen den Weisen voran, bis diese nach Betlehem kamen, und die fremden Völker erlangten dein Erscheinen.", fix: { cop: { "ϩ̀ⲙⲟⲩⲧ": "ϩⲙⲟⲧ", "ⲑⲗⲉⲉⲛ": "ⲑⲗⲉⲉⲙ" } } }
     - { from: 8, de: "Darum verherrlichen wir ihn in ungeheucheltem Glauben, rühmen uns mit den Weisen, jubeln mit den Hirten, rufen und sprechen: Kommt, alle Völker, lasst uns den anbeten, der zur Rettung unserer Seelen geboren wurde.", fix: { cop: { "ⲙⲁϫⲟⲥ": "ⲙⲁⲅⲟⲥ", "ⲉⲑⲛⲉⲟⲥ": "ⲉⲑⲛⲟⲥ" }, ar: { "مهليلين": "متهللين" } } }
-    - { from: 9, de: "Wir rufen und sprechen: O unser Herr Jesus Christus, Sohn Gottes, den die Jungfrau in Bethlehem in Judäa geboren hat, nach den Worten der Propheten:" }
+    - { from: 9, de: "Wir rufen und sprechen: O unser Herr Jesus Christus, Sohn Gottes, den die Jungfrau in Betlehem in Judäa geboren hat, nach den Worten der Propheten:" }
 
 feasts/responses/conclusion/palm-sunday:
   title: { de: "Schlussgesang am Palmsonntag", ar: "قانون ختام أحد الشعانين", en: "Concluding hymn of Palm Sunday", cop: "Ⲣⲁϣⲓ ⲟⲩⲛⲟϥ Ⲥⲓⲱⲛ" }

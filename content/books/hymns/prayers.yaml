@@ -145,13 +145,13 @@ hymns/prayers/from-the-psalmody:
     - { copFrom: "b:1", arFrom: 1@1-12, de: "Unser Herr Jesus Christus, der du die Sünde der Welt trägst, zähle auch uns zu deinen Schafen, die zu deiner Rechten sind." }
     - { copFrom: "b:2", arFrom: 1@13-24, de: "Wenn du kommst bei deiner furchtbaren Wiederkunft, lass uns nicht mit Zittern hören: Ich kenne euch nicht." }
     - { copFrom: "b:3", arFrom: 1@25-34, de: "Lass uns vielmehr würdig sein, die freudenvolle Stimme deiner Barmherzigkeit zu hören, die ruft:" }
-    - { copFrom: "b:4", arFrom: 1@35-43, de: "Kommt zu mir, ihr Gesegneten meines Vaters, erbt das Leben, das in Ewigkeit bleibt." }
+    - { copFrom: "b:4", arFrom: 1@35-43, de: "„Kommt zu mir, ihr Gesegneten meines Vaters, und erbt das Leben, das in Ewigkeit bleibt.“" }
     - { copFrom: "b:5", arFrom: 1@44-51, de: "Die Märtyrer werden kommen und ihre Qualen tragen; die Gerechten werden kommen und ihre Tugenden tragen." }
     - { copFrom: "b:6", arFrom: 1@52-62, de: "Der Sohn Gottes wird kommen in seiner und seines Vaters Herrlichkeit und jedem nach seinen Werken vergelten." }
     - { copFrom: "b:7", arFrom: 1@63-74, de: "Christus, Wort des Vaters, einziggeborener Gott, gib uns deinen Frieden, der voll aller Freude ist." }
     - { copFrom: "b:8", arFrom: 1@75-83, de: "Wie du ihn deinen heiligen Aposteln gegeben hast, so sprich auch zu uns wie zu ihnen: Meinen Frieden gebe ich euch." }
     - { copFrom: "b:9", arFrom: 1@85-97, de: "Meinen Frieden, den ich von meinem Vater empfangen habe, lasse ich bei euch, von nun an und in Ewigkeit." }
     - { copFrom: "b:10", arFrom: 1@98-111, de: "Engel dieses Tages, der du mit diesem Lobgesang zur Höhe fliegst, gedenke unser vor dem Herrn, dass er uns unsere Sünden vergebe." }
-    - { copFrom: "b:11", arFrom: 1@112-125, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in Not hilf, o Herr, ihnen und uns." }
+    - { copFrom: "b:11", arFrom: 1@112-125, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in jeder Bedrängnis hilf, mein Herr, ihnen und uns." }
     - { copFrom: "b:12", arFrom: 1@126-137, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lob in unserem Mund." }
     - { copFrom: "b:13", arFrom: 1@138-148, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie. Amen.", note: "The Agpeya ends this verse with Amen." }

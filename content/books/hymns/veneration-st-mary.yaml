@@ -75,5 +75,5 @@ hymns/veneration/ouon-ouhelpis:
   source: "7tunes:Veneration/OonOHelpis"
   rows:
     - { rubric: { de: "An den Festen der heiligen Jungfrau.", en: "On the feasts of St Mary.", ar: "لأعياد العذراء." } }
-    - { speaker: people, from: 2, de: "Wir setzen unsere Hoffnung auf die heilige Maria: Gott wird sich unser erbarmen auf ihre Fürsprache." }
+    - { speaker: people, from: 2, de: "Wir haben eine Hoffnung in der heiligen Maria: Auf ihre Fürsprache wird Gott sich unser erbarmen." }
     - { from: 3, de: "Ruhe herrscht in der Welt durch das Gebet der reinen Gottesgebärerin, der heiligen Jungfrau Maria.", fix: { cop: { "ⲟⲩⲙⲉⲧⲥⲉⲙ ⲛⲟⲥ": "ⲟⲩⲙⲉⲧⲥⲉⲙⲛⲟⲥ", "ϯⲑⲉⲟ̀ⲧⲟ ⲕⲟⲥ": "ϯⲑⲉⲟ̀ⲧⲟⲕⲟⲥ" } } }

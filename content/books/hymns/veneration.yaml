@@ -94,7 +94,7 @@ hymns/veneration/conclusion:
   rows:
     - { speaker: people, from: 1, de: "Tritt für uns ein, du unser aller Herrin und Gebieterin, Gottesgebärerin Maria, Mutter unseres Erlösers, dass er uns unsere Sünden vergebe.", fix: { cop: { "ϯⲱⲉⲟ̀ⲧⲟⲕⲟⲥ": "ϯⲑⲉⲟ̀ⲧⲟⲕⲟⲥ" }, ar: { " .مريم أم يسوع المسيح": "، مريم أم مخلصنا" } } }
     - { from: 2, de: "Du Engel dieser Nacht, der mit diesem Lobgesang in die Höhe fliegt, gedenke unser vor dem Herrn, dass er uns unsere Sünden vergebe." }
-    - { from: 3, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in Not hilf, o Herr, ihnen und uns.", fix: { ar: { "وأخواتنا": "وإخوتنا" } } }
+    - { from: 3, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in jeder Bedrängnis hilf, mein Herr, ihnen und uns.", fix: { ar: { "وأخواتنا": "وإخوتنا" } } }
     - { from: 4, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lob in unserem Mund." }
     - { from: 5, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie." }
     - { from: 6, de: "Herr, erbarme dich. Herr, erbarme dich. Herr, erbarme dich.", fix: { ar: { "اسمعنا ,": "ارحم،", "ارحمنا": "ارحم،", "باركنا": "ارحم." } }, note: "The Agpeya keeps the Greek in its first two petitions." }

@@ -1,6 +1,7 @@
 # Source files whose prayers the Liturgy takes from another source. The introductions and
 # conclusions of the readings come with the readings themselves.
 unused:
+  "coptish:liturgy-st-basil/01-offering-of-the-lamb/13-thanksgiving-prayer": duplicate
   "coptish:liturgy-st-basil/01-offering-of-the-lamb/01-tenn-oo-osht": duplicate
   "coptish:liturgy-st-basil/01-offering-of-the-lamb/02-the-trisagion": duplicate
   "coptish:liturgy-st-basil/01-offering-of-the-lamb/03-our-father": duplicate

@@ -67,7 +67,7 @@ euchologion/fractions/feasts-of-the-lord:
   title: { de: "Brechungsgebet zu den Festen des Herrn", ar: "قسمة الأعياد السيدية", en: "The fraction of the feasts of the Lord" }
   source: "7tunes:Liturgy/LiturgyOfTheBelievers/Fractions/LordsFeasts"
   rows:
-    - { speaker: priest, from: 1, de: "Wir loben und verherrlichen den Gott der Götter und Herrn der Herren, der aus der heiligen Maria Fleisch angenommen hat und den sie in Bethlehem geboren hat." }
+    - { speaker: priest, from: 1, de: "Wir loben und verherrlichen den Gott der Götter und Herrn der Herren, der aus der heiligen Maria Fleisch angenommen hat und den sie in Betlehem geboren hat." }
     - { from: 2, de: "Und siehe, der Engel des Herrn erschien den Hirten und verkündete ihnen seine wunderbare Geburt, und sie kamen und sahen ihn." }
     - { from: 3, de: "Seinen Stern sahen die Weisen; sie kamen, beteten ihn an und brachten ihm Gaben dar." }
     - { from: 4, de: "Er kam in das Land Ägypten, kehrte zurück und wohnte in Nazaret in Galiläa." }

@@ -22,7 +22,7 @@ feasts/responses/cymbals/nativity:
   source: 7tunes:RaisingOfIncense/VersesOfCymbals/VersesofCymbalsNativity
   rows:
     - { speaker: people, from: 1, de: "Eine jungfräuliche Geburt und geistliche Wehen: ein unerhörtes Wunder, nach den Worten der Propheten." }
-    - { from: 2, de: "Sei gegrüßt, Bethlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
+    - { from: 2, de: "Sei gegrüßt, Betlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
 
 feasts/responses/cymbals/circumcision:
   title: { de: "Zimbelverse: Beschneidung", ar: "أرباع الناقوس: عيد الختان", en: "Verses of the cymbals: Circumcision" }
@@ -134,7 +134,7 @@ feasts/responses/cymbals/monthly-29th:
   source: 7tunes:RaisingOfIncense/VersesOfCymbals/VersesCymbals29thCopticMonth
   rows:
     - { speaker: people, from: 1, de: "Sei gegrüßt, die du Gnade gefunden hast; der Herr ist mit dir. Sei gegrüßt, die du vom Engel die Freude der Welt empfangen hast." }
-    - { from: 2, de: "Sei gegrüßt, Bethlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
+    - { from: 2, de: "Sei gegrüßt, Betlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
     - { from: 3, de: "Gegrüßt sei seine Auferstehung: Er ist von den Toten auferstanden, um uns von unseren Sünden zu erlösen." }
 
 feasts/responses/cymbals:

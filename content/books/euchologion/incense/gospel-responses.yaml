@@ -36,7 +36,7 @@ feasts/responses/gospel/nativity:
   source: 7tunes:RaisingOfIncense/GospelResponses/NativityGospelResponseMatins
   rows:
     - { speaker: people, from: 1, de: "Denn der Fleischlose hat Fleisch angenommen, und das Wort ist greifbar geworden. Der ohne Anfang ist, nahm einen Anfang, und der Zeitlose trat unter die Zeit.", fix: { cop: { "ⲡⲓϩⲃⲁⲧ": "ⲡⲓⲁⲧ" } } }
-    - { from: 2, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, der in Bethlehem geboren wurde." }
+    - { from: 2, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, der in Betlehem geboren wurde." }
     - { include: euchologion/incense/to-him-is-due }
 
 feasts/responses/gospel/circumcision:
@@ -174,7 +174,7 @@ feasts/responses/gospel/monthly-29th:
   source: 7tunes:RaisingOfIncense/GospelResponses/29thCopticMonth
   rows:
     - { speaker: people, from: 1, de: "Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, hat aus der Jungfrau Fleisch angenommen.", fix: { ar: { "،.": "." } } }
-    - { from: 2, de: "Die Jungfrau hat ihn in Bethlehem in Judäa geboren. Am dritten Tag ist er von den Toten auferstanden.", fix: { ar: { ",": "، ", "..": "." } } }
+    - { from: 2, de: "Die Jungfrau hat ihn in Betlehem in Judäa geboren. Am dritten Tag ist er von den Toten auferstanden.", fix: { ar: { ",": "، ", "..": "." } } }
     - { include: euchologion/incense/to-him-is-due }
 
 feasts/responses/gospel/st-mary-vespers:

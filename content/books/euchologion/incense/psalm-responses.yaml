@@ -14,7 +14,7 @@ feasts/responses/psalm/nativity:
   title: { de: "Antwortgesang zum Psalm: Geburt Christi", ar: "مرد المزمور: عيد الميلاد", en: "Psalm response: Nativity" }
   source: 7tunes:RaisingOfIncense/PsalmResponses/Nativity
   rows:
-    - { speaker: people, from: 1, de: "Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Bethlehem in Judäa geboren, nach den Worten der Propheten. Halleluja, Halleluja.", fix: { ar: { "النبوي": "النبوية" } } }
+    - { speaker: people, from: 1, de: "Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Betlehem in Judäa geboren, nach den Worten der Propheten. Halleluja, Halleluja.", fix: { ar: { "النبوي": "النبوية" } } }
 
 feasts/responses/psalm/circumcision:
   title: { de: "Antwortgesang zum Psalm: Beschneidung", ar: "مرد المزمور: عيد الختان", en: "Psalm response: Circumcision" }
@@ -86,7 +86,7 @@ feasts/responses/psalm/monthly-29th:
   title: { de: "Antwortgesang zum Psalm: 29. des Monats", ar: "مرد المزمور: التاسع والعشرون من الشهر", en: "Psalm response: 29th of the month" }
   source: 7tunes:RaisingOfIncense/PsalmResponses/29thCopticMonth
   rows:
-    - { speaker: people, from: 1, de: "Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, hat aus der Jungfrau Fleisch angenommen. Die Jungfrau hat ihn in Bethlehem in Judäa geboren. Am dritten Tag ist er von den Toten auferstanden. Halleluja, Halleluja.", fix: { ar: { ",": "، " } } }
+    - { speaker: people, from: 1, de: "Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, hat aus der Jungfrau Fleisch angenommen. Die Jungfrau hat ihn in Betlehem in Judäa geboren. Am dritten Tag ist er von den Toten auferstanden. Halleluja, Halleluja.", fix: { ar: { ",": "، " } } }
 
 feasts/responses/psalm/annual:
   title: { de: "Antwortgesang zum Psalm: Jahreskreis", ar: "مرد المزمور: الأيام السنوية", en: "Psalm response: Annual days" }

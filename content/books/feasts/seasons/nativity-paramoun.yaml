@@ -53,4 +53,4 @@ feasts/nativity-paramoun/liturgy/aspasmos-watos:
   source: "7tunes:Liturgy/LiturgyOfTheBelievers/WatosAspasmos/NativityParamoun"
   rows:
     - { speaker: people, from: 1, de: "Als er in Betlehem geboren wurde, nach den Stimmen der Propheten, hat er uns gerettet und erlöst, denn wir sind sein Volk." }
-    - { from: 2, de: "Halleluja, Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Bethlehem in Judäa geboren, nach den Worten der Propheten.", fix: { cop: { "ⲏⲧⲕⲟⲛ": "ⲏⲧⲓⲕⲟⲛ" } } }
+    - { from: 2, de: "Halleluja, Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Betlehem in Judäa geboren, nach den Worten der Propheten.", fix: { cop: { "ⲏⲧⲕⲟⲛ": "ⲏⲧⲓⲕⲟⲛ" } } }

@@ -53,7 +53,7 @@ feasts/nativity/liturgy/acts-response:
   title: { de: "Antwortgesang zur Apostelgeschichte: Geburt Christi", ar: "مرد الإبركسيس: عيد الميلاد", en: "Acts response: Nativity" }
   source: "7tunes:Liturgy/LiturgyOfTheWord/ActsResponses/ActsResponseNativity"
   rows:
-    - { speaker: people, from: 1, de: "Sei gegrüßt, Bethlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
+    - { speaker: people, from: 1, de: "Sei gegrüßt, Betlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
 
 feasts/nativity/liturgy/agios:
   title: { de: "Agios: Geburt Christi", ar: "آجيوس: عيد الميلاد", en: "Agios: Nativity" }
@@ -69,8 +69,8 @@ feasts/nativity/liturgy/gospel-response:
   source: "7tunes:Liturgy/LiturgyOfTheWord/LiturgyGospelResponses/NativityGospelResponse"
   rows:
     - { speaker: people, from: 1, de: "Der Herr der Herrlichkeit wurde Sohn genannt, nach dem Wort des Johannes, ehe er ihn sah: Das ewige Wort hat Fleisch angenommen und unter uns gewohnt, und wir haben es gesehen." }
-    - { from: 2, de: "Ein Stern ging auf im Osten, und die Magier folgten ihm, bis er sie nach Bethlehem brachte. Sie beteten den König der Zeiten an.", fix: { cop: { "ⲉ̀ Ⲃ̅ⲑⲗⲉⲉⲙ": "ⲉ̀Ⲃⲏⲑⲗⲉⲉⲙ" } } }
-    - { from: 3, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, der in Bethlehem geboren wurde." }
+    - { from: 2, de: "Ein Stern ging auf im Osten, und die Magier folgten ihm, bis er sie nach Betlehem brachte. Sie beteten den König der Zeiten an.", fix: { cop: { "ⲉ̀ Ⲃ̅ⲑⲗⲉⲉⲙ": "ⲉ̀Ⲃⲏⲑⲗⲉⲉⲙ" } } }
+    - { from: 3, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, der in Betlehem geboren wurde." }
     - include: euchologion/incense/to-him-is-due
 
 feasts/nativity/liturgy/aspasmos-adam:
@@ -97,10 +97,10 @@ feasts/nativity/liturgy/aspasmos-adam-3:
     - include: common/aspasmos-adam/ending
 
 feasts/nativity/liturgy/aspasmos-adam-4:
-  title: { de: "Aspasmos Adam: Sei gegrüßt, Bethlehem", ar: "الأسبسمس الآدام: السلام لبيت لحم", en: "Aspasmos Adam: Hail to Bethlehem" }
+  title: { de: "Aspasmos Adam: Sei gegrüßt, Betlehem", ar: "الأسبسمس الآدام: السلام لبيت لحم", en: "Aspasmos Adam: Hail to Bethlehem" }
   source: "7tunes:Liturgy/LiturgyOfTheBelievers/AdamAspasmos/Nativity4"
   rows:
-    - { speaker: people, from: 1, de: "Sei gegrüßt, Bethlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
+    - { speaker: people, from: 1, de: "Sei gegrüßt, Betlehem, du Stadt der Propheten, in der Christus geboren wurde, der zweite Adam." }
     - include: common/aspasmos-adam/ending
 
 feasts/nativity/liturgy/aspasmos-watos:
@@ -108,27 +108,27 @@ feasts/nativity/liturgy/aspasmos-watos:
   source: "7tunes:Liturgy/LiturgyOfTheBelievers/WatosAspasmos/Nativity"
   rows:
     - { speaker: people, from: 1, de: "Den aus dem Vater Geborenen vor allen Zeiten hat die Königin geboren, und ihre Jungfräulichkeit blieb versiegelt." }
-    - { from: 2, de: "Halleluja, Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Bethlehem in Judäa geboren, nach den Worten der Propheten.", fix: { cop: { "ⲏⲧⲕⲟⲛ": "ⲏⲧⲓⲕⲟⲛ" } } }
+    - { from: 2, de: "Halleluja, Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Betlehem in Judäa geboren, nach den Worten der Propheten.", fix: { cop: { "ⲏⲧⲕⲟⲛ": "ⲏⲧⲓⲕⲟⲛ" } } }
 
 feasts/nativity/liturgy/aspasmos-watos-2:
   title: { de: "Aspasmos Watos: Sie brachten ihm Gaben", ar: "الأسبسمس الواطس: قدموا له هدايا", en: "Aspasmos Watos: They brought Him gifts" }
   source: "7tunes:Liturgy/LiturgyOfTheBelievers/WatosAspasmos/Nativity2"
   rows:
     - { speaker: people, from: 1, de: "Sie brachten ihm Gaben: Gold, Weihrauch und Myrrhe. Mit den Übrigen sangen sie Lob und beteten ihn an." }
-    - { from: 2, de: "Halleluja, Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Bethlehem in Judäa geboren, nach den Worten der Propheten.", fix: { cop: { "ⲏⲧⲕⲟⲛ": "ⲏⲧⲓⲕⲟⲛ" } } }
+    - { from: 2, de: "Halleluja, Halleluja, Halleluja. Jesus Christus, den Sohn Gottes, hat die Jungfrau in Betlehem in Judäa geboren, nach den Worten der Propheten.", fix: { cop: { "ⲏⲧⲕⲟⲛ": "ⲏⲧⲓⲕⲟⲛ" } } }
 
 feasts/nativity/liturgy/refrain:
   title: { de: "Kehrvers zu Psalm 150: Geburt Christi", ar: "مرد التوزيع: عيد الميلاد", en: "Refrain of Psalm 150: Nativity" }
   source: "7tunes:Liturgy/Distribution/Responses/Nativity"
   rows:
-    - { speaker: people, from: 1, de: "Jesus Christus, der Sohn Gottes, der in Bethlehem geboren wurde." }
+    - { speaker: people, from: 1, de: "Jesus Christus, der Sohn Gottes, der in Betlehem geboren wurde." }
 
 feasts/nativity/liturgy/paralex:
   title: { de: "Paralex: Geburt Christi", ar: "البرلكس: عيد الميلاد", en: "Paralex: Nativity" }
   hymn: true
   source: "7tunes:Liturgy/LiturgyOfTheWord/SeasonalHymns/Nativity/Parlex"
   rows:
-    - { speaker: people, from: 1, de: "O unser Herr Jesus Christus, den die Jungfrau in Bethlehem in Judäa geboren hat, nach den Worten der Propheten!" }
+    - { speaker: people, from: 1, de: "O unser Herr Jesus Christus, den die Jungfrau in Betlehem in Judäa geboren hat, nach den Worten der Propheten!" }
     - { from: 2, de: "Die Cherubim und die Seraphim, die Engel und die Erzengel, die Heerscharen und die Gewalten, die Throne, die Herrschaften und die Mächte" }
     - { from: 3, de: "rufen und sprechen: Ehre sei Gott in den Höhen und Friede auf Erden und unter den Menschen Wohlgefallen.", fix: { ar: { "الإرض": "الأرض" } } }
 

@@ -52,7 +52,7 @@ psalmody/doxologies/st-john-the-beloved:
     - { from: 4, de: "Er ist es auch, von dem Christus mit seinem heiligen Mund gesagt hat: „Wenn ich will, dass er bleibt, bis ich komme, was geht es dich an?“" }
     - { from: 5, de: "Und dreißig Jahre nach der heiligen Auferstehung schrieb er sein Evangelium und verkündete es in der Welt.", fix: { cop: { "ϧⲗ ⲛ̀ⲣⲟⲙⲡⲓ": "ⲗ̅ ⲛ̀ⲣⲟⲙⲡⲓ" } } }
     - { from: 6, de: "Sei gegrüßt, du Jungfräulicher, sei gegrüßt, du Evangelist, sei gegrüßt, du Apostel und Jünger Christi." }
-    - { from: 7, de: "Selig bist du in Wahrheit, du Geliebter Christi, Johannes, du wahrhaft Erwählter, Sohn des Zebedäus.", fix: { cop: { "ⲛ̀Ⲍⲉⲃⲉⲗⲉⲟⲥ": "ⲛ̀Ⲍⲉⲃⲉⲇⲉⲟⲥ" } } }
+    - { from: 7, de: "Selig bist du in Wahrheit, o Geliebter Christi, Johannes, du wahrhaft Erwählter, Sohn des Zebedäus.", fix: { cop: { "ⲛ̀Ⲍⲉⲃⲉⲗⲉⲟⲥ": "ⲛ̀Ⲍⲉⲃⲉⲇⲉⲟⲥ" } } }
     - { from: 8, de: "Bitte den Herrn für uns, du jungfräulicher Evangelist, Apostel Johannes, dass er uns unsere Sünden vergebe.", fix: { cop: { "Ⲧⲱⲡϩ": "Ⲧⲱⲃϩ" } } }
 
 psalmody/doxologies/st-mark:

@@ -32,6 +32,6 @@ psalmody/doxologies/adam-conclusion:
   title: { de: "Schlussverse an Adam-Tagen", ar: "أرباع الختام في الأيام الآدام", en: "Closing verses on Adam days" }
   source: "7tunes:Doxologies/ConclusionPartOnAdamDays"
   rows:
-    - { speaker: people, from: 1, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in Not hilf, o Herr, ihnen und uns.", fix: { cop: { "ⲙⲁⲧⲁⲗ ϭⲱⲟⲩ": "ⲙⲁⲧⲁⲗϭⲱⲟⲩ" }, ar: { " .يارب": ". يا رب" } } }
+    - { speaker: people, from: 1, de: "Die Kranken heile, o Herr; den Entschlafenen schenke Ruhe, o Herr; unseren Brüdern in jeder Bedrängnis hilf, mein Herr, ihnen und uns.", fix: { cop: { "ⲙⲁⲧⲁⲗ ϭⲱⲟⲩ": "ⲙⲁⲧⲁⲗϭⲱⲟⲩ" }, ar: { " .يارب": ". يا رب" } } }
     - { from: 2, de: "Gott segne uns, und wir wollen seinen heiligen Namen preisen. Allezeit bleibe sein Lob in unserem Mund." }
     - { from: 3, de: "Gepriesen sei der Vater und der Sohn und der Heilige Geist, die vollkommene Dreifaltigkeit. Wir beten sie an und verherrlichen sie.", fix: { cop: { "ⲧⲉⲛϯ ⲱ̀ⲟⲩⲛⲁⲥ": "ⲧⲉⲛϯⲱ̀ⲟⲩ ⲛⲁⲥ" } } }

@@ -46,9 +46,9 @@ psalmody/doxologies/lent-2:
     - { speaker: people, from: 2, de: "Das Fasten und das Gebet sind die Erlösung unserer Seelen; die Reinheit und die Gerechtigkeit sind es, die Gott gefallen." }
     - { from: 3, de: "Das Fasten hat Mose auf den Berg geführt, bis er für uns das Gesetz von Gott, dem Herrn, empfing." }
     - { from: 4, de: "Das Fasten hat Elija in den Himmel emporgehoben und Daniel aus der Löwengrube gerettet." }
-    - { from: 5, de: "Unser Herr Jesus Christus hat für uns vierzig Tage und vierzig Nächte gefastet, um uns von unseren Sünden zu erlösen." }
-    - { from: 6, de: "Auch wir wollen fasten in Reinheit und Gerechtigkeit und beten, rufen und sprechen:" }
-    - { from: 7, de: "„Vater unser im Himmel, geheiligt werde dein Name, dein Reich komme; denn dein ist die Herrlichkeit in Ewigkeit.“" }
+    - { from: 5, de: "Unser Herr Jesus Christus hat für uns gefastet, vierzig Tage und vierzig Nächte, um uns von unseren Sünden zu erlösen." }
+    - { from: 6, de: "Lasst auch uns fasten in Reinheit und Gerechtigkeit, und lasst uns beten, rufen und sprechen:" }
+    - { from: 7, de: "Vater unser, der du bist in den Himmeln, geheiligt werde dein Name. Dein Reich komme. Denn dein ist die Herrlichkeit in Ewigkeit." }
 
 psalmody/doxologies/lent-3:
   title: { de: "Dritte Doxologie der Großen Fastenzeit", ar: "ذكصولوجية الصوم الكبير الثالثة", en: "Third doxology for Great Lent" }
@@ -82,7 +82,7 @@ psalmody/doxologies/lent-4:
     - { from: 4, de: "Denn ich weiß in Wahrheit, dass ich ein Sünder bin, und all meine bösen Werke sind vor dir offenbar." }
     - { from: 5, de: "Ich spreche mit der Stimme des Zöllners, rufe und sage: „Gott, vergib mir, denn ich bin ein Sünder.“" }
     - { from: 6, de: "Ich habe gesündigt, ich habe gesündigt; mein Herr Jesus, vergib mir. Denn kein Knecht ist ohne Sünde und kein Herr ohne Vergebung." }
-    - { from: 7, de: "Gib mir, o Herr, Umkehr, damit ich umkehre, bevor der Tod meinen Mund verschließt an den Pforten der Unterwelt" }
+    - { from: 7, de: "Gib mir, o Herr, Umkehr, damit ich umkehre, bevor der Tod meinen Mund verschließt an den Pforten der Unterwelt", note: "Here its sentence runs across rows." }
     - { from: 8, de: "und ich Rechenschaft gebe über alles, was ich getan habe. Jesus, der gerechte Richter, er wird mich richten." }
     - { from: 9, de: "Barmherzig ist mein Erlöser; er wird sich seines Volkes erbarmen. Als Guter und Menschenliebender erbarme dich unser nach deinem großen Erbarmen.", fix: { ar: { "كصلاح": "كصالح" } } }
 
@@ -126,7 +126,7 @@ psalmody/doxologies/lent-5:
     - { from: 34, de: "Herr, erbarme dich. Herr, erbarme dich. Erlöse uns, dein Gebilde, und erbarme dich unser aller, o himmlischer König." }
     - { from: 35, de: "Herr, erbarme dich. Herr, erbarme dich. Vollende uns im rechten Glauben und mache uns auch würdig, deine Geheimnisse zu empfangen." }
     - { from: 36, de: "Herr, erbarme dich. Herr, erbarme dich. Nimm dein Erbarmen nicht von uns, auch nicht deinen Geist, den Tröster, sondern sei langmütig mit uns." }
-    - { from: 37, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt, ist gekommen und hat uns erlöst." }
+    - { from: 37, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt. Er ist gekommen und hat uns erlöst." }
 
 psalmody/doxologies/annunciation:
   title: { de: "Doxologie zur Verkündigung", ar: "ذكصولوجية عيد البشارة", en: "Doxology for the Annunciation" }
@@ -152,14 +152,14 @@ psalmody/doxologies/lazarus-saturday:
     - { from: 3, de: "Selig bist du, unser heiliger Vater, Bischof Lazarus, denn du wurdest der Stimme Jesu gewürdigt, des Gottes der Lebenden und der Toten." }
     - { from: 4, de: "Freue dich, geliebter Lazarus, denn du wurdest des Bischofsamtes gewürdigt und hast die Schafe geweidet, du großer Hirte." }
     - { from: 5, de: "Wir bitten dich, unser Vater: Tritt für uns ein vor Christus, der dich geliebt und von den Toten auferweckt hat." }
-    - { from: 6, de: "Bitte den Herrn für uns, du Hirte Christi, Bischof Lazarus, dass er uns unsere Sünden vergebe." }
+    - { from: 6, de: "Bitte den Herrn für uns, o Hirte Christi, Bischof Lazarus, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/palm-sunday:
   title: { de: "Doxologie zum Palmsonntag", ar: "ذكصولوجية أحد الشعانين", en: "Doxology for Palm Sunday" }
   source: "7tunes:Doxologies/MajorFeasts/PalmSunday"
   rows:
     - { speaker: people, from: 1, de: "Blast am Neumond mit dem Schall der Posaune, am Tag eurer Feste, denn es ist ein Gebot Gottes." }
-    - { from: 2, de: "Er, der auf den Cherubim thront, bestieg einen Esel und zog in Jerusalem ein. Welch große Demut!" }
+    - { from: 2, de: "Der auf den Cherubim thront, setzte sich auf einen Esel und zog in Jerusalem ein. Was ist das für eine große Demut!" }
     - { from: 3, de: "So hat David im Psalm gesagt: „Gepriesen sei, der da kommt im Namen des Herrn der Mächte.“" }
     - { from: 4, de: "Und wiederum sprach er: „Aus dem Mund kleiner Kinder und Säuglinge hast du dir Lob bereitet.“" }
     - { from: 5, de: "Da erfüllte er das Wort Davids, des Geistträgers, der so spricht: „Aus dem Mund kleiner Kinder.“" }

@@ -19,7 +19,7 @@ psalmody/doxologies/st-george:
     - { from: 2, de: "Sie konnten seinen Sinn nicht wenden, auch nicht seinen rechten Glauben noch seine große Liebe zu Christus, dem König." }
     - { from: 3, de: "Er sang mit David: „Alle Völker haben mich umringt, doch im Namen Jesu, meines Gottes, habe ich ihnen vergolten.“" }
     - { from: 4, de: "Groß ist deine Ehre, mein Herr, König Georg; Christus freut sich mit dir im himmlischen Jerusalem." }
-    - { from: 5, de: "Sei gegrüßt, o Märtyrer, sei gegrüßt, du tapferer Held, sei gegrüßt, du Kämpfer, mein Herr, König Georg." }
+    - { from: 5, de: "Sei gegrüßt, o Märtyrer. Sei gegrüßt, du edler Held. Sei gegrüßt, du Kämpfer, mein Herr, König Georg." }
     - { from: 6, de: "Bitte den Herrn für uns, du Kämpfer und Märtyrer, mein Herr, König Georg, dass er uns unsere Sünden vergebe.", fix: { cop: { "ⲉ̀ϩ̀ⲣⲉⲓ ⲉ̀ϫⲱⲛ": "ⲉ̀ϩ̀ⲣⲏⲓ ⲉ̀ϫⲱⲛ" } } }
 
 psalmody/doxologies/st-george-2:
@@ -45,7 +45,7 @@ psalmody/doxologies/st-theodore:
     - { from: 2, de: "Theodor, der Heerführer, hatte Mitleid mit den Tränen der Witwe in Euchaita und rettete ihr ihre Kinder." }
     - { from: 3, de: "Darum singen wir im Chor mit dem Sänger David: „Du wirst auf Schlange und Basilisk treten.“" }
     - { from: 4, de: "Groß ist deine Ehre, Theodor, du Heerführer; Christus freut sich mit dir im himmlischen Jerusalem." }
-    - { from: 5, de: "Sei gegrüßt, o Märtyrer, sei gegrüßt, du tapferer Held, sei gegrüßt, du Kämpfer, Theodor, du Heerführer." }
+    - { from: 5, de: "Sei gegrüßt, o Märtyrer. Sei gegrüßt, du edler Held. Sei gegrüßt, du Kämpfer, Theodor der Heerführer." }
     - { from: 6, de: "Bitte den Herrn für uns, du Kämpfer und Märtyrer, Theodor, du Heerführer, dass er uns unsere Sünden vergebe.", fix: { cop: { "Ⲧⲱⲡϩ": "Ⲧⲱⲃϩ" } } }
 
 psalmody/doxologies/st-philopater:
@@ -69,7 +69,7 @@ psalmody/doxologies/st-mina:
     - { from: 2, de: "Der heilige Apa Mina hörte auf die göttliche Stimme und ließ die ganze Welt hinter sich mit ihrer vergänglichen Herrlichkeit.", fix: { cop: { "ⲁⲩⲥⲱⲧⲉⲙ": "ⲁϥⲥⲱⲧⲉⲙ" } } }
     - { from: 3, de: "Er gab seine Seele dem Tod und seinen Leib dem Feuer hin und ertrug große Qualen für den Sohn des lebendigen Gottes." }
     - { from: 4, de: "Darum nahm unser Erlöser ihn in sein Reich auf und gab ihm die Güter, die kein Auge gesehen hat." }
-    - { from: 5, de: "Sei gegrüßt, o Märtyrer, sei gegrüßt, du tapferer Held, sei gegrüßt, du Kämpfer, heiliger Apa Mina." }
+    - { from: 5, de: "Sei gegrüßt, o Märtyrer. Sei gegrüßt, du edler Held. Sei gegrüßt, du Kämpfer, heiliger Abba Mina." }
     - { from: 6, de: "Bitte den Herrn für uns, du Kämpfer und Märtyrer, heiliger Apa Mina, dass er uns unsere Sünden vergebe.", fix: { cop: { "ⲉ̀ϩ̀ⲣⲉⲓ ⲉ̀ϫⲱⲛ": "ⲉ̀ϩ̀ⲣⲏⲓ ⲉ̀ϫⲱⲛ" } } }
 
 psalmody/doxologies/st-abanoub:
@@ -115,7 +115,7 @@ psalmody/doxologies/st-demiana:
   title: { de: "Die heilige Demiana", ar: "ذكصولوجية القديسة دميانة", en: "St Demiana" }
   source: "7tunes:Doxologies/StDemiana"
   rows:
-    - { speaker: people, from: 1, de: "Das kluge, jungfräuliche Mädchen, die wahre, erwählte Herrin, die Braut Christi, ist die heilige Demiana." }
+    - { speaker: people, from: 1, de: "Das kluge, jungfräuliche Mädchen, die Erwählte, die wahre Herrin, die Braut Christi: die heilige Demiana." }
     - { from: 2, de: "Von ihrer Kindheit an war sie erfüllt von Weisheit; sie hasste das Weltliche und liebte die Jungfräulichkeit." }
     - { from: 3, de: "Sie wurde Vorsteherin, ein Hafen des Heils und Mutter von vierzig Jungfrauen in dem Turm, den ihr Vater gebaut hatte." }
     - { from: 4, de: "Als er Christus verleugnete, führte seine Tochter Demiana, die ihn liebte, ihn zurück, und er empfing das Martyrium." }

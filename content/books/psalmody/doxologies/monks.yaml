@@ -58,7 +58,7 @@ psalmody/doxologies/sts-maximus-and-dometius:
     - { from: 2, de: "In ihrem Namen hat uns die lebenspendende Dreifaltigkeit versammelt, damit wir ihren Spuren folgen und ihr heiliges Gewand tragen.", fix: { cop: { "1Ⲧⲧⲣⲓⲁⲥ": "Ϯⲧ̀ⲣⲓⲁⲥ" } } }
     - { from: 3, de: "Sie übergaben uns die Verheißungen, die im Evangelium geschrieben stehen: die Bruderliebe, die Vollendung aller Tugenden." }
     - { from: 4, de: "Wir feiern in ihrer Kirche, begehen ihr Gedenken und verherrlichen die Dreifaltigkeit bei Tag und bei Nacht." }
-    - { from: 5, de: "Seid gegrüßt, ihr Gerechten, seid gegrüßt, ihr Geistträger, seid gegrüßt, unsere heiligen römischen Väter Maximus und Dometius." }
+    - { from: 5, de: "Seid gegrüßt, o Gerechte. Seid gegrüßt, ihr Geistträger. Seid gegrüßt, unsere heiligen römischen Väter Maximus und Dometius." }
     - { from: 6, de: "Bittet den Herrn für uns, unsere heiligen römischen Väter Maximus und Dometius, dass er uns unsere Sünden vergebe.", fix: { cop: { "Ⲧⲱⲡϩ": "Ⲧⲱⲃϩ" } } }
 
 psalmody/doxologies/st-bishoy:
@@ -69,7 +69,7 @@ psalmody/doxologies/st-bishoy:
     - { from: 2, de: "In den Tagen deines Hohepriestertums wurde uns Unwürdigen diese große Gnade zuteil," }
     - { from: 3, de: "dass unsere Väter, die Kreuzträger, zu uns kamen, Anba Bischoi und Anba Paul, die leuchtenden Gestirne." }
     - { from: 4, de: "Sie sind uns zwei Häfen des Heils geworden und haben unsere Seelen durch ihre heiligen Reliquien erleuchtet.", fix: { cop: { "ⲛⲟⲩⲗⲩⲙⲁⲛⲟⲛ": "ⲛⲟⲩⲗⲩⲙⲯⲁⲛⲟⲛ" } } }
-    - { from: 5, de: "Sei gegrüßt, unser Vater Anba Bischoi, du gerechter, vollkommener Mann. Sei gegrüßt, unser Vater Anba Paul, du Geliebter Christi." }
+    - { from: 5, de: "Sei gegrüßt, unser Vater Anba Bischoi, du Gerechter, du vollkommener Mensch. Sei gegrüßt, unser Vater Anba Paul, du Geliebter Christi." }
     - { from: 6, de: "Bittet den Herrn für uns, meine Herren und Väter, die ihr eure Kinder liebt, Anba Bischoi und Anba Paul, dass er uns unsere Sünden vergebe.", fix: { ar: { "طلبا من ربنا": "اطلبا من الرب" } } }
 
 psalmody/doxologies/st-john-the-short:
@@ -116,12 +116,12 @@ psalmody/doxologies/st-samuel:
   source: "7tunes:Doxologies/SamuelConfessor"
   rows:
     - { speaker: people, from: 1, de: "Sei gegrüßt, unser Vater Anba Samuel, du Großer unter den Heiligen, der auf dem Berg der Sketis große Tugenden übte." }
-    - { from: 2, de: "Sei gegrüßt, unser Vater Anba Samuel, der das Lehrschreiben Leos zerriss und seine Brüder im rechtgläubigen Glauben festigte.", fix: { cop: { "ⲛ̀ⲛⲉϥⲥⲏⲟⲩ": "ⲛ̀ⲛⲉϥⲥ̀ⲛⲏⲟⲩ" } } }
+    - { from: 2, de: "Sei gegrüßt, unser Vater Anba Samuel, der das Lehrschreiben Leos zerriss und seine Brüder im orthodoxen Glauben festigte.", fix: { cop: { "ⲛ̀ⲛⲉϥⲥⲏⲟⲩ": "ⲛ̀ⲛⲉϥⲥ̀ⲛⲏⲟⲩ" } } }
     - { from: 3, de: "Darum verfolgte ihn der gottlose Makis Atrianos, und er kam zum Berg Kalamon mit vier erwählten Mönchen.", fix: { cop: { "ϧⲡⲓϥⲧⲟⲩ": "ⲡⲓϥ̀ⲧⲟⲟⲩ" } } }
     - { from: 4, de: "Anba Samuel, der Bekenner, erduldete die Leiden der Verfolgung und die Gefangenschaft bei den Barbaren." }
     - { from: 5, de: "Sei gegrüßt, unser Vater Anba Samuel, der Zeichen und Wunder tat und die Kranken heilte, im Kloster und in der Stadt der Barbaren." }
     - { from: 6, de: "Sei gegrüßt, unser Vater Anba Samuel, der seinen Kindern, den Mönchen, ein barmherziger Vater und ein guter Lehrer wurde.", fix: { ar: { "ومعلمناً": "ومعلمًا" } } }
-    - { from: 7, de: "Sei gegrüßt, unser Vater Anba Samuel, der überaus groß wurde im Himmel und auf Erden, bei Gott und den Menschen." }
+    - { from: 7, de: "Sei gegrüßt, unser Vater Anba Samuel, der du sehr groß geworden bist im Himmel und auf Erden, vor Gott und den Menschen." }
     - { from: 8, de: "Bitte den Herrn für uns, unser heiliger Vater Anba Samuel, mit deinen Kindern, den Mönchen, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/st-karas:
@@ -149,5 +149,5 @@ psalmody/doxologies/st-reweis:
     - { from: 4, de: "Die Spur deiner heiligen Füße bezeugt uns deine Wunder, die du im Land Ägypten in der Kraft Christi getan hast." }
     - { from: 5, de: "Denn das Licht deines Leibes erleuchtet unsere Leiber, und deine heilige Seele bittet für unsere Seelen." }
     - { from: 6, de: "Dein Leben ist ein Wunder, dein Kampf ist groß, und deine Herrlichkeit ist hoch erhaben inmitten der Asketen." }
-    - { from: 7, de: "Selig bist du in Wahrheit, unser heiliger und guter Vater Anba Teji, du Gottesschauer, du Geliebter Christi." }
+    - { from: 7, de: "Selig bist du in Wahrheit, unser heiliger und guter Vater Anba Tedschi, du Gottesschauer, du Geliebter Christi." }
     - { from: 8, de: "Bitte den Herrn für uns, unser heiliger und gerechter Vater Anba Teji, du Gottesschauer, dass er uns unsere Sünden vergebe." }

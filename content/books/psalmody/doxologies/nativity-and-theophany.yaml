@@ -26,14 +26,14 @@ psalmody/doxologies/nativity:
     - { from: 7, de: "Siehe, die Himmel freuen sich, und die Erde jubelt, denn sie hat Immanuel geboren für uns, die Christen." }
     - { from: 8, de: "Darum sind wir reich an den vollkommenen Gütern, und im Glauben singen wir und sprechen: Halleluja.", fix: { cop: { "Ⲉⲑⲫⲉ ⲫⲁⲓ": "Ⲉⲑⲃⲉ ⲫⲁⲓ" } } }
     - { from: 9, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, ist in Betlehem geboren." }
-    - { from: 10, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 10, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
 
 psalmody/doxologies/nativity-2:
   title: { de: "Zweite Doxologie zur Geburt Christi", ar: "ذكصولوجية عيد الميلاد الثانية", en: "Second doxology for the Nativity" }
   source: "7tunes:Doxologies/MajorFeasts/Nativity2"
   rows:
     - { speaker: people, from: 1, de: "Als der Eine aus der Dreifaltigkeit, der dem Vater wesensgleich ist, unsere Niedrigkeit und unsere bittere Knechtschaft sah," }
-    - { from: 2, de: "neigte er die Himmel der Himmel, kam in den Schoß der Jungfrau und wurde Mensch wie wir, allein die Sünde ausgenommen." }
+    - { from: 2, de: "neigte er die Himmel der Himmel, kam in den Schoß der Jungfrau und wurde Mensch wie wir, allein die Sünde ausgenommen.", note: "Here its sentence runs across rows." }
     - { from: 3, de: "Als er in Betlehem geboren wurde, nach den Stimmen der Propheten, hat er uns gerettet und erlöst, denn wir sind sein Volk.", fix: { ar: { "أنقدنا": "أنقذنا" } } }
     - { from: 4, de: "Ohne aufzuhören, Gott zu sein, kam er und wurde Menschensohn; doch er ist der wahre Gott: Er ist gekommen und hat uns erlöst." }
 
@@ -48,19 +48,19 @@ psalmody/doxologies/circumcision:
     - { from: 5, de: "um uns von der Beschneidung des Fleisches zu befreien und uns seinen Heiligen Geist in Vollkommenheit zu geben." }
     - { from: 6, de: "Beschämt und zuschanden werden sollen alle unreinen Irrlehren, wenn sie Paulus hören: „Ich bin am achten Tag beschnitten.“" }
     - { from: 7, de: "Er weist uns auf Christus hin, der am achten Tag die Beschneidung auf sich nahm nach dem Gesetz des Mose." }
-    - { from: 8, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, hat die Beschneidung auf sich genommen.", fix: { ar: { "يسو ع": "يسوع" } } }
+    - { from: 8, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, nahm die Beschneidung auf sich.", fix: { ar: { "يسو ع": "يسوع" } } }
 
 psalmody/doxologies/theophany-paramoun:
   title: { de: "Doxologie zum Paramun der Theophanie", ar: "ذكصولوجية برامون الغطاس", en: "Doxology for the Paramoun of Theophany" }
   source: "7tunes:Doxologies/MajorFeasts/TheophanyParamoun"
   rows:
     - { speaker: people, from: 1, de: "Ein großes Geheimnis ist dir offenbart worden, o Johannes, du Vorläufer, Sohn des Zacharias." }
-    - { from: 2, de: "Der Mund Gottes hat von dir bezeugt, o Täufer, dass dir keiner gleicht unter denen, die von Frauen geboren sind." }
+    - { from: 2, de: "Der Mund Gottes hat für dich bezeugt, o Täufer, dass dir keiner gleicht unter denen, die von Frauen geboren sind." }
     - { from: 3, de: "Du bist die Vollendung der Propheten, die vor unserem Erlöser kamen; du hast seine Wege bereitet nach dem Wort Jesajas." }
     - { from: 4, de: "Du hast verkündet und gesprochen: „Ich taufe euch mit Wasser der Umkehr zur Vergebung der Sünden." }
     - { from: 5, de: "Wer zwei Gewänder hat, gebe dem, der keines hat, und wer Brot hat, tue ebenso.“" }
     - { from: 6, de: "Darum singen wir im Chor und rufen mit dem Propheten: „Alles Fleisch wird das Heil Gottes schauen.“" }
-    - { from: 7, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt, ist gekommen und hat uns erlöst." }
+    - { from: 7, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt. Er ist gekommen und hat uns erlöst." }
     - { from: 8, de: "Wir loben ihn, wir verherrlichen ihn und erheben ihn über alles. Als Guter und Menschenliebender erbarme dich unser nach deinem großen Erbarmen." }
 
 psalmody/doxologies/theophany:
@@ -78,7 +78,7 @@ psalmody/doxologies/theophany:
     - { from: 9, de: "Heilig bist du, o Herr, und heilig; heilig bist du, Herr Jesus Christus. Ihm gebührt die Herrlichkeit mit seinem Vater und dem Geist, dem Tröster." }
     - { from: 10, de: "Darum sind wir reich an den vollkommenen Gütern, und im Glauben singen wir und sprechen: Halleluja.", fix: { cop: { "Ⲉⲑⲫⲉ ⲫⲁⲓ": "Ⲉⲑⲃⲉ ⲫⲁⲓ" } } }
     - { from: 11, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, wurde im Jordan getauft." }
-    - { from: 12, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 12, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
 
 psalmody/doxologies/cana:
   title: { de: "Doxologie zur Hochzeit zu Kana", ar: "ذكصولوجية عرس قانا الجليل", en: "Doxology for the Wedding at Cana" }

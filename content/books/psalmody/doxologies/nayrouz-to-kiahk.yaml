@@ -30,7 +30,7 @@ psalmody/doxologies/cross:
     - { from: 13, de: "Sei gegrüßt, o Kreuz, das König Konstantin mit sich in den Krieg nahm, und er schlug die Barbaren." }
     - { from: 14, de: "Denn hochgeehrt ist das Zeichen des Kreuzes Jesu Christi, des Königs, unseres wahren Gottes." }
     - { from: 15, de: "Er wurde ans Kreuz geschlagen, um unser Geschlecht zu erlösen. Auch wir wollen ihn ehren, rufen und sprechen:" }
-    - { from: 16, de: "Das Kreuz ist unsere Waffe, das Kreuz ist unsere Hoffnung, das Kreuz ist unser Halt in unseren Nöten und Bedrängnissen." }
+    - { from: 16, de: "Das Kreuz ist unsere Waffe, das Kreuz ist unsere Hoffnung, das Kreuz ist unser Halt in unseren Bedrängnissen und Nöten." }
     - { from: 17, de: "Denn gepriesen ist Christus, unser Gott, und sein lebenspendendes Kreuz, an dem er gekreuzigt wurde, um uns von unseren Sünden zu erlösen." }
     - { from: 18, de: "Wir loben ihn, wir verherrlichen ihn und erheben ihn über alles. Als Guter und Menschenliebender erbarme dich unser nach deinem großen Erbarmen." }
 

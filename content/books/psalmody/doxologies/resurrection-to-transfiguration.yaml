@@ -9,7 +9,7 @@ psalmody/doxologies/resurrection:
     - { from: 5, de: "Er nahm sie mit sich in die Höhe, zu seinen Ruhestätten; er rettete sie um seines Namens willen und offenbarte ihnen seine Macht." }
     - { from: 6, de: "Darum sind wir reich an den vollkommenen Gütern, und im Glauben singen wir und sprechen: Halleluja." }
     - { from: 7, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der König der Herrlichkeit, ist von den Toten auferstanden.", fix: { ar: { "هلليلويا , هلليلويا هلليلويا,،": "هلليلويا، هلليلويا هلليلويا،" } } }
-    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
 
 psalmody/doxologies/resurrection-2:
   title: { de: "Zweite Doxologie zur Auferstehung", ar: "ذكصولوجية عيد القيامة الثانية", en: "Second doxology for the Resurrection" }
@@ -46,7 +46,7 @@ psalmody/doxologies/thomas-sunday:
     - { from: 5, de: "Selig sind, die zu mir kommen und glauben, ohne mich gesehen zu haben.“ Mache uns würdig, an dich zu glauben, o Christus, unser Gebieter und König." }
     - { from: 6, de: "Darum sind wir reich an den vollkommenen Gütern, und im Glauben singen wir und sprechen: Halleluja." }
     - { from: 7, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der König der Herrlichkeit, ist von den Toten auferstanden.", fix: { cop: { "(ϧⲇ)": "(ⲇ̅)" } } }
-    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
 
 psalmody/doxologies/ascension:
   title: { de: "Doxologie zur Himmelfahrt", ar: "ذكصولوجية عيد الصعود", en: "Doxology for the Ascension" }
@@ -56,10 +56,10 @@ psalmody/doxologies/ascension:
     - { from: 2, de: "wie David im Heiligen Geist gesagt hat: „Der Herr sprach zu meinem Herrn: Setze dich zu meiner Rechten.“" }
     - { from: 3, de: "Seiner Macht unterwarfen sich die Himmlischen und die Irdischen, die Fürstentümer und die Gewalten und die unter der Erde sind." }
     - { from: 4, de: "Alle Mächte der Himmel warfen sich nieder und beteten ihn an; die Himmlischen und die Irdischen lobten ihn mit Lobpreisungen." }
-    - { from: 5, de: "Er fuhr auf zum Himmel des Himmels, gegen Osten, um uns den Tröster zu senden, den Geist der Wahrheit." }
+    - { from: 5, de: "Er ist zum Himmel des Himmels aufgefahren, nach Osten hin, um uns den Tröster zu senden, den Geist der Wahrheit." }
     - { from: 6, de: "Darum lasst uns seine heilige Himmelfahrt verherrlichen, damit er sich unser erbarme und uns unsere Sünden vergebe." }
-    - { from: 7, de: "Halleluja, Halleluja, Halleluja, Halleluja. Christus ist von den Toten auferstanden und zu den Himmeln aufgefahren.", fix: { ar: { "هلليلويا , هلليلويا هلليلويا,،": "هلليلويا، هلليلويا هلليلويا،" } } }
-    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 7, de: "Halleluja, Halleluja, Halleluja, Halleluja. Christus ist von den Toten auferstanden und in die Himmel aufgefahren.", fix: { ar: { "هلليلويا , هلليلويا هلليلويا,،": "هلليلويا، هلليلويا هلليلويا،" } } }
+    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
 
 psalmody/doxologies/pentecost:
   title: { de: "Doxologie zu Pfingsten", ar: "ذكصولوجية عيد العنصرة", en: "Doxology for Pentecost" }
@@ -70,7 +70,7 @@ psalmody/doxologies/pentecost:
     - { from: 3, de: "Sie redeten in vielen Sprachen, mit Zungen von Feuer, und teilten die ganze Erde unter sich auf, jedem sein Land." }
     - { from: 4, de: "Sie redeten zu allen Völkern vom Glauben an Christus und taten Wunder und unerhörte Machttaten vor den Königen." }
     - { from: 5, de: "Halleluja, Halleluja, Halleluja, Halleluja. Christus ist zu den Himmeln aufgefahren und hat uns den Tröster gesandt.", fix: { ar: { "هلليلويا , هلليلويا هلليلويا,،": "هلليلويا، هلليلويا هلليلويا،" } } }
-    - { from: 6, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 6, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
 
 psalmody/doxologies/entry-egypt:
   title: { de: "Doxologie zum Einzug in Ägypten", ar: "ذكصولوجية دخول المسيح أرض مصر", en: "Doxology for the Entry into Egypt" }
@@ -94,4 +94,4 @@ psalmody/doxologies/transfiguration:
     - { from: 5, de: "Und siehe, eine Stimme kam aus dem Himmel, von Gott, dem Vater: „Dieser ist mein geliebter Sohn. Er hat meinen Willen getan; hört auf ihn.“" }
     - { from: 6, de: "Wir loben ihn, wir verherrlichen ihn und erheben ihn über alles. Als Guter und Menschenliebender erbarme dich unser nach deinem großen Erbarmen." }
     - { from: 7, de: "Halleluja, Halleluja, Halleluja, Halleluja. Jesus Christus, der Sohn Gottes, wurde auf dem Berg Tabor verklärt." }
-    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 8, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }

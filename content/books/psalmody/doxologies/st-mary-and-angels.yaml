@@ -53,7 +53,7 @@ psalmody/doxologies/michael:
     - { from: 3, de: "Die Früchte reifen durch das Flehen Michaels, denn er ist Gott nahe und bittet für uns." }
     - { from: 4, de: "Jede gute Gabe und jedes vollkommene Geschenk kommt zu uns von oben, vom Vater der Lichter." }
     - { from: 5, de: "Lasst uns loben, verherrlichen und anbeten die Heilige Dreifaltigkeit, die wesensgleich ist und in Ewigkeit bleibt." }
-    - { from: 6, de: "Tritt für uns ein, heiliger Erzengel Michael, Fürst der Himmlischen, dass er uns unsere Sünden vergebe." }
+    - { from: 6, de: "Tritt für uns ein, o heiliger Erzengel Michael, Fürst der Himmlischen, dass er uns unsere Sünden vergebe." }
 
 psalmody/doxologies/gabriel:
   title: { de: "Erzengel Gabriel", ar: "ذكصولوجية الملاك غبريال", en: "Archangel Gabriel" }

@@ -8,7 +8,7 @@ psalmody/commemoration:
   source: "copticio:tasbeha/saints-commemoration"
   skip: { bishops: 75 }
   rows:
-    - { speaker: people, from: 1, de: "Tritt für uns ein, du unser aller Herrin und Gebieterin, Gottesgebärerin Maria, Mutter unseres Erlösers, dass er uns unsere Sünden vergebe." }
+    - { speaker: people, from: 1, de: "Tritt für uns ein, du unser aller Herrin, Gottesgebärerin Maria, Mutter unseres Erlösers, dass er uns unsere Sünden vergebe." }
     - { from: 2, de: "Tretet für uns ein, ihr heiligen Erzengel Michael und Gabriel, dass er uns unsere Sünden vergebe." }
     - { from: 3, de: "Tretet für uns ein, ihr heiligen Erzengel Raphael und Suriel, dass er uns unsere Sünden vergebe." }
     - { from: 4, de: "Tretet für uns ein, ihr heiligen Erzengel Sedakiel, Sarathiel und Ananiel, dass er uns unsere Sünden vergebe." }

@@ -99,7 +99,7 @@ psalmody/psalies/resurrection-watos:
     - { from: 8, de: "Juble, o Geschlecht Adams, in geistlicher Freude, denn der Schöpfer Adams, Christus, ist von den Toten auferstanden." }
     - { from: 9, de: "Siehe, die ganze Schöpfung freut sich gemeinsam über dieses Geheimnis, denn der Sohn des Heiligen, Christus, ist von den Toten auferstanden." }
     - { from: 10, de: "Den Herrn Jesus Christus, den Sohn Gottes, das Wort, loben wir und sprechen: Christus ist von den Toten auferstanden." }
-    - { from: 11, de: "Dann legte man ihn ins Grab nach den Stimmen der Propheten, und am dritten Tag ist Christus von den Toten auferstanden." }
+    - { from: 11, de: "Dann legte man ihn ins Grab, nach den Worten der Propheten. Am dritten Tag ist Christus von den Toten auferstanden." }
     - { from: 12, de: "Lasst uns, ihr Völker, das Evangelium verstehen, das gesagt hat: Der Unsterbliche, Christus, ist von den Toten auferstanden." }
     - { from: 13, de: "Alle Ordnungen der Himmel, die geistigen Wesen, staunten über deine Werke. Christus ist von den Toten auferstanden." }
     - { from: 14, de: "Überragend sind deine Werke und wunderbar deine Urteile, denn du bist der König der Himmel. Christus ist von den Toten auferstanden." }

@@ -42,7 +42,7 @@ psalmody/theotokia/friday/part-4:
   title: { de: "Freitagstheotokie, 4. Teil", ar: "ثيؤطوكية الجمعة، القطعة الرابعة", en: "Friday Theotokia, part 4" }
   source: copticio:tasbeha/friday-theotokia
   rows:
-    - { speaker: people, from: 16, de: "Viele Frauen haben Ehre erlangt, du aber hast sie alle übertroffen; denn du bist der Stolz der Jungfrauen, Gottesgebärerin Maria," }
+    - { speaker: people, from: 16, de: "Viele Frauen haben Ehre erlangt, du aber hast sie alle übertroffen; denn du bist der Stolz der Jungfrauen, Gottesgebärerin Maria,", note: "Here its sentence runs across rows." }
     - { from: 17, de: "die beseelte Stadt, in der der Höchste wohnte, der auf dem Wagen der Cherubim thront." }
     - { from: 18, de: "Die Seraphim verherrlichen ihn, und du hast ihn auf deinen Armen getragen, ihn, der in seiner Barmherzigkeit allem Fleisch Nahrung gibt." }
     - { from: 19, de: "Er fasste deine Brüste, und du gabst ihm Milch; und doch ist er unser Gott und der Erlöser aller." }

@@ -35,7 +35,7 @@ psalmody/theotokia/difnar-watos:
   rows:
     - { speaker: people, from: 1, de: "Wir beten den guten Vater an und seinen Sohn Jesus Christus und den Geist, den Tröster: die heilige, wesensgleiche Dreifaltigkeit." }
     - include: psalmody/theotokia/hail-true-queen
-    - { from: 3, de: "Wir setzen unsere Hoffnung auf die heilige Maria: Gott wird sich unser erbarmen auf ihre Fürsprache." }
+    - { from: 3, de: "Wir haben eine Hoffnung in der heiligen Maria: Auf ihre Fürsprache wird Gott sich unser erbarmen." }
     - { from: 4, de: "Ruhe herrscht in der Welt durch das Gebet der reinen Gottesgebärerin, der heiligen Jungfrau Maria." }
     - include: psalmody/theotokia/difnar-of-the-day
 
@@ -72,7 +72,7 @@ psalmody/theotokia/watos-conclusion:
     - { speaker: people, from: 1, de: "Unser Herr Jesus Christus, der du die Sünde der Welt trägst, zähle auch uns zu deinen Schafen, die zu deiner Rechten sind." }
     - { from: 2, de: "Wenn du kommst bei deiner furchtbaren Wiederkunft, lass uns nicht mit Zittern hören: Ich kenne euch nicht." }
     - { from: 3, de: "Lass uns vielmehr würdig sein, die freudenvolle Stimme deiner Barmherzigkeit zu hören, die ruft:" }
-    - { from: 4, de: "„Kommt zu mir, ihr Gesegneten meines Vaters, erbt das Leben, das in Ewigkeit bleibt.“" }
+    - { from: 4, de: "„Kommt zu mir, ihr Gesegneten meines Vaters, und erbt das Leben, das in Ewigkeit bleibt.“" }
     - { from: 5, de: "Die Märtyrer werden kommen und ihre Qualen tragen; die Gerechten werden kommen und ihre Tugenden tragen." }
     - { from: 6, de: "Der Sohn Gottes wird kommen in seiner und seines Vaters Herrlichkeit und jedem nach seinen Werken vergelten." }
     - { from: 7, de: "Christus, Wort des Vaters, einziggeborener Gott, gib uns deinen Frieden, der voll aller Freude ist." }

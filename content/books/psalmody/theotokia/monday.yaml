@@ -71,7 +71,7 @@ psalmody/theotokia/monday/part-7:
   title: { de: "Montagstheotokie, 7. Teil", ar: "ثيؤطوكية الاثنين، القطعة السابعة", en: "Monday Theotokia, part 7" }
   source: copticio:tasbeha/monday-theotokia
   rows:
-    - { speaker: people, from: 31, de: "Sei gegrüßt, Betlehem, Stadt der Propheten, in der Christus geboren wurde, der zweite Adam," }
+    - { speaker: people, from: 31, de: "Sei gegrüßt, Betlehem, Stadt der Propheten, in der Christus geboren wurde, der zweite Adam,", note: "Here its sentence runs across rows." }
     - { from: 32, de: "um Adam, den ersten Menschen, der von der Erde ist, ins Paradies zurückzuführen", fix: { cop: { "ⲛ̀ⲧⲉϥⲧⲁⲑⲥⲟ": "ⲛ̀ⲧⲉϥⲧⲁⲥⲑⲟ" } } }
     - { from: 33, de: "und das Urteil des Todes aufzuheben: „Adam, du bist Erde, und zur Erde wirst du zurückkehren.“" }
     - { from: 34, de: "Denn wo die Sünde groß geworden ist, da ist die Gnade Christi noch viel größer geworden." }

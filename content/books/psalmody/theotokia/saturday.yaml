@@ -125,7 +125,7 @@ psalmody/theotokia/saturday/second-sherat:
     - { from: 20, de: "Sei gegrüßt, du unvergängliches Gefäß der Gottheit, das jeden heilt, der aus ihm trinkt." }
     - { from: 21, de: "Voll Sehnsucht will ich beginnen, das Instrument meiner Zunge zu rühren und die Ehre dieser Jungfrau und ihr Lob zu verkünden." }
     - { from: 22, de: "Denn sie ist unser Stolz, unsere Hoffnung und unser Halt bei der Ankunft unseres Gottes, unseres Herrn Jesus Christus." }
-    - { from: 23, de: "Wir erheben dich, wie es dir gebührt, mit Elisabeth, deiner Verwandten: „Gesegnet bist du unter den Frauen, und gesegnet ist die Frucht deines Schoßes.“" }
-    - { from: 24, de: "Wir entbieten dir den Gruß mit dem Engel Gabriel: „Sei gegrüßt, du Begnadete, der Herr ist mit dir.“" }
+    - { from: 23, de: "Wir erheben dich, wie es dir gebührt, mit Elisabeth, deiner Verwandten: „Gesegnet bist du unter den Frauen, und gesegnet ist die Frucht deines Leibes.“" }
+    - { from: 24, de: "Wir entbieten dir den Gruß mit Gabriel, dem Engel: „Sei gegrüßt, du Begnadete, der Herr ist mit dir.“" }
     - include: psalmody/theotokia/hail-true-queen
     - include: psalmody/theotokia/remember-us

@@ -31,7 +31,7 @@ psalmody/theotokia/thursday/part-2:
     - { from: 8, de: "der über unser Geschlecht gekommen war durch die Übertretung, in die die Frau fiel, als sie von der Frucht des Baumes aß." }
     - { from: 9, de: "Um Evas willen wurde die Tür des Paradieses verschlossen; durch die Jungfrau Maria wurde sie uns wieder geöffnet." }
     - { from: 10, de: "Wir wurden gewürdigt, vom Baum des Lebens zu essen: Das ist der Leib Gottes und sein wahres Blut." }
-    - { from: 11, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt, ist gekommen und hat uns erlöst." }
+    - { from: 11, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt. Er ist gekommen und hat uns erlöst." }
     - include: psalmody/theotokia/thursday/refrain
 
 psalmody/theotokia/thursday/part-3:
@@ -64,7 +64,7 @@ psalmody/theotokia/thursday/part-5:
   title: { de: "Donnerstagstheotokie, 5. Teil", ar: "ثيؤطوكية الخميس، القطعة الخامسة", en: "Thursday Theotokia, part 5" }
   source: copticio:tasbeha/thursday-theotokia
   rows:
-    - { speaker: people, from: 32, de: "O die göttlichen und staunenswerten Wehen der Gottesgebärerin Maria, die allezeit Jungfrau ist!" }
+    - { speaker: people, from: 32, de: "O göttliche und wunderbare Wehen der Gottesgebärerin Maria, die allezeit Jungfrau ist!" }
     - { from: 33, de: "In ihnen kamen an einem Ort zusammen eine unbefleckte Jungfräulichkeit und eine wahre Geburt." }
     - { from: 34, de: "Denn keine Ehe ging der Geburt voraus, und die Geburt löste auch ihre Jungfräulichkeit nicht." }
     - { from: 35, de: "Denn der als Gott ohne Leiden aus dem Vater geboren wurde, wurde auch dem Fleisch nach ohne Leiden aus der Jungfrau geboren." }
@@ -100,7 +100,7 @@ psalmody/theotokia/thursday/part-7:
     - { from: 57, de: "wie auch der Prophet Micha gesagt hat: „Und auch du, Betlehem, Land Efrata," }
     - { from: 58, de: "bist nicht gering unter den Fürstentümern Judas; denn aus dir wird ein Fürst hervorgehen, der mein Volk Israel weiden wird.“" }
     - { from: 59, de: "O welcher Einklang dieser Propheten, die gemeinsam in diesem einen Geist vom Kommen Christi geweissagt haben!", fix: { ar: { "مجيئ": "مجيء" } } }
-    - { from: 60, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an bis in Ewigkeit." }
+    - { from: 60, de: "Ihm gebührt die Herrlichkeit mit seinem guten Vater und dem Heiligen Geist, von nun an und in Ewigkeit." }
     - include: psalmody/theotokia/thursday/refrain
 
 psalmody/theotokia/thursday/part-8:
@@ -108,7 +108,7 @@ psalmody/theotokia/thursday/part-8:
   source: copticio:tasbeha/thursday-theotokia
   rows:
     - { speaker: people, from: 63, de: "Als der Eine aus der Dreifaltigkeit, der dem Vater wesensgleich ist, unsere Niedrigkeit und unsere bittere Knechtschaft sah," }
-    - { from: 64, de: "neigte er die Himmel der Himmel, kam in den Schoß der Jungfrau und wurde Mensch wie wir, allein die Sünde ausgenommen." }
+    - { from: 64, de: "neigte er die Himmel der Himmel, kam in den Schoß der Jungfrau und wurde Mensch wie wir, allein die Sünde ausgenommen.", note: "Here its sentence runs across rows." }
     - { from: 65, de: "Als er in Betlehem geboren wurde, nach den Stimmen der Propheten, hat er uns gerettet und erlöst, denn wir sind sein Volk.", fix: { ar: { "أنقدنا": "أنقذنا" } } }
     - include: psalmody/theotokia/thursday/refrain
 

@@ -83,7 +83,7 @@ psalmody/theotokia/wednesday/part-7:
     - { speaker: people, from: 42, de: "Galiläa der Völker: Denen, die in Finsternis und im Schatten des Todes saßen, ist ein großes Licht aufgestrahlt." }
     - { from: 43, de: "Gott, der in seinen Heiligen ruht, hat aus der Jungfrau Fleisch angenommen um unseres Heiles willen." }
     - { from: 44, de: "Kommt, seht und staunt, lobt und jubelt mit Frohlocken über dieses Geheimnis, das uns offenbar geworden ist." }
-    - { from: 45, de: "Denn der Fleischlose nahm Fleisch an, und das Wort wurde greifbar; der Anfanglose nahm einen Anfang, der Zeitlose trat unter die Zeit." }
+    - { from: 45, de: "Denn der Fleischlose hat Fleisch angenommen, und das Wort ist greifbar geworden. Der ohne Anfang ist, nahm einen Anfang, und der Zeitlose trat unter die Zeit." }
     - { from: 46, de: "Der Unfassbare wurde berührt, der Unsichtbare wird gesehen; der Sohn des lebendigen Gottes wurde in Wahrheit Menschensohn." }
     - { from: 47, de: "Jesus Christus ist derselbe gestern, heute und in Ewigkeit, in einer einzigen Hypostase. Wir beten ihn an und verherrlichen ihn." }
     - include: psalmody/theotokia/wednesday/refrain
@@ -99,6 +99,6 @@ psalmody/theotokia/wednesday/lobsh:
     - { from: 5, de: "Gesegnet bist du und vollkommen, o du, die alle Gnade gefunden hat vor dem König der Herrlichkeit, unserem wahren Gott." }
     - { from: 6, de: "Du wurdest aller Ehre würdig, mehr als alle auf der Erde, denn das Wort des Vaters kam und nahm Fleisch an aus dir." }
     - { from: 7, de: "Und er wandelte mit den Menschen als der Menschenliebende und Barmherzige, bis er unsere Seelen erlöste durch seine heilige Ankunft." }
-    - { from: 8, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt, ist gekommen und hat uns erlöst." }
+    - { from: 8, de: "Lasst uns unseren Erlöser anbeten, den guten Menschenliebenden, denn er hat sich unser erbarmt. Er ist gekommen und hat uns erlöst." }
     - include: psalmody/theotokia/hail-true-queen
     - include: psalmody/theotokia/remember-us
