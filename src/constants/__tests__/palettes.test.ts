@@ -1,4 +1,4 @@
-import chroma from 'chroma-js';
+import chroma, { contrast } from 'chroma-js';
 import { describe, expect, it } from 'vitest';
 
 import { SCHEMES } from '@/types/settings';
@@ -18,8 +18,8 @@ describe.each(SCHEMES)('%s', (scheme) => {
     const palette = paletteOf(scheme, mode === 'dark');
     expect(chroma(palette.page).luminance() < 0.5).toBe(mode === 'dark');
     for (const [ink, ground] of PAIRS) {
-      const contrast = chroma.contrast(palette[ink], palette[ground]);
-      expect.soft(contrast, `${ink} on ${ground}`).toBeGreaterThanOrEqual(least);
+      const ratio = contrast(palette[ink], palette[ground]);
+      expect.soft(ratio, `${ink} on ${ground}`).toBeGreaterThanOrEqual(least);
     }
   });
 });
