@@ -37,6 +37,7 @@ export function HeadingView({ row, dayName }: { row: HeadingRow; dayName?: strin
     <View
       ref={frame}
       role="heading"
+      accessible={row.level === 0}
       {...{ 'aria-level': Math.min(row.level + 1, 6) }}
       style={styles.heading}
     >

@@ -6,13 +6,14 @@ import { TextSettings } from '@/components/settings/text-settings';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Popover } from '@/components/ui/popover';
-import { Tappable } from '@/components/ui/tappable';
 import { Toolbar } from '@/components/ui/toolbar';
 import { SPACE } from '@/constants/theme';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useStore } from '@/hooks/use-store';
 import type { Store } from '@/stores/create-store';
 import type { HeadingRow, Row } from '@/types/row';
+
+import { Outline } from './outline';
 
 type ReaderToolbarProps = {
   rows: Row[];
@@ -22,7 +23,7 @@ type ReaderToolbarProps = {
 
 export function ReaderToolbar({ rows, prayerStore, onJump }: ReaderToolbarProps): ReactElement {
   const { t } = useTranslation('reader');
-  const { colours, lang } = useAppearance();
+  const { lang } = useAppearance();
   const prayer = useStore(prayerStore);
   const [popover, setPopover] = useState<'outline' | 'textSettings' | null>(null);
   const close = (): void => setPopover(null);
@@ -43,31 +44,20 @@ export function ReaderToolbar({ rows, prayerStore, onJump }: ReaderToolbarProps)
       />
       {popover && (
         <Popover label={t(popover)} onClose={close}>
-          <ScrollView contentContainerStyle={styles.popover}>
-            {popover === 'textSettings' ? (
+          {popover === 'outline' ? (
+            <Outline
+              rows={rows}
+              currentId={prayer?.id}
+              onPick={(heading) => {
+                close();
+                onJump(heading);
+              }}
+            />
+          ) : (
+            <ScrollView contentContainerStyle={styles.popover}>
               <TextSettings />
-            ) : (
-              rows
-                .filter((row) => row.kind === 'heading')
-                .map((row) => (
-                  <Tappable
-                    key={row.id}
-                    onPress={() => {
-                      close();
-                      onJump(row);
-                    }}
-                    style={[
-                      { paddingStart: SPACE.medium * row.level },
-                      row.id === prayer?.id && { backgroundColor: colours.selected },
-                    ]}
-                  >
-                    <AppText variant={row.level < 2 ? 'strong' : 'body'} style={styles.fill}>
-                      {row.titles[lang]}
-                    </AppText>
-                  </Tappable>
-                ))
-            )}
-          </ScrollView>
+            </ScrollView>
+          )}
         </Popover>
       )}
     </Toolbar>
