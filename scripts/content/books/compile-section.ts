@@ -64,12 +64,11 @@ export function compileSection(section: WrittenSection, tools: Tools): Draft {
     }
     if ('choose' in row) {
       const choice = uniqueKey('other');
-      return row.choose.map((option) => ({
-        ...include(option),
-        choice,
-        when: conditionOf(option),
-        choiceWhen: conditionOf(row),
-      }));
+      return row.choose.map((option) => {
+        const block = include(option);
+        const key = option.key ?? row.key ?? block.key;
+        return { ...block, key, choice, when: conditionOf(option), choiceWhen: conditionOf(row) };
+      });
     }
     speaker = row.speaker ?? speaker;
     if ('reading' in row) {
@@ -100,7 +99,7 @@ export function compileSection(section: WrittenSection, tools: Tools): Draft {
     faults.at(where, () => {
       for (const block of blocksOf(row, where)) {
         const when = 'choose' in row ? block.when : conditionOf(row);
-        const key = uniqueKey(row.key ?? block.key);
+        const key = uniqueKey('choose' in row ? block.key : (row.key ?? block.key));
         draft.blocks.push({ ...block, when, key });
         draft.origins?.set(key, { where, note: 'note' in row ? row.note : undefined });
       }
