@@ -1,4 +1,4 @@
-import chroma from 'chroma-js';
+import chroma, { contrast, mix } from 'chroma-js';
 
 import { memoize } from '@/liturgy/memoize';
 import type { Speaker } from '@/types/content';
@@ -82,7 +82,7 @@ const paletteNamed = memoize((name): Palette => {
   function legible(colour: string | chroma.Color): string {
     let ink = chroma(colour);
     const isFaint = (ground: string): boolean =>
-      chroma.contrast(ink.hex(), ground) < leastContrast(scheme);
+      contrast(ink.hex(), ground) < leastContrast(scheme);
     while (GROUNDS.some((ground) => isFaint(seed[ground]))) ink = ink.brighten(isDark ? 0.1 : -0.1);
     return ink.hex();
   }
@@ -93,16 +93,13 @@ const paletteNamed = memoize((name): Palette => {
     ...(Object.fromEntries(hues) as typeof HUES),
     isDark,
     accent: legible(seed.accent),
-    secondary: legible(
-      chroma.mix(seed.text, seed.page, isDark ? 0.25 : 0.45, 'rgb').desaturate(0.3),
-    ),
+    secondary: legible(mix(seed.text, seed.page, isDark ? 0.25 : 0.45, 'rgb').desaturate(0.3)),
     onAccent: seed.card,
   };
 });
 
 function derived({ page, text, accent }: Pick<Seed, 'page' | 'text' | 'accent'>): Seed {
-  const towards = (colour: string, share: number): string =>
-    chroma.mix(page, colour, share, 'rgb').hex();
+  const towards = (colour: string, share: number): string => mix(page, colour, share, 'rgb').hex();
   const card = chroma(page).brighten(0.25).hex();
   return {
     page,
