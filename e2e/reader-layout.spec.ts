@@ -140,3 +140,19 @@ test('the Library finds words, and opens their text at that row', async ({ page 
   await page.getByTestId('row').first().waitFor();
   await expect.poll(() => topRow(page)).toContain('Menschenliebender');
 });
+
+test('the outline puts the last prayer of a long text on top', async ({ page }) => {
+  await page.goto('/read/psalmody/kiahk/midnight?date=2026-12-20');
+  await page.getByTestId('row').first().waitFor();
+  await button(page, 'Outline').click();
+  const entries = page.getByRole('dialog').getByRole('button');
+  await expect.poll(() => entries.count()).toBeGreaterThan(30);
+  const title = await entries.last().textContent();
+  await entries.last().click();
+  const reader = page.getByTestId('reader');
+  const offset = async () => {
+    const heading = await reader.getByRole('heading', { name: title }).last().boundingBox();
+    return Math.abs(heading.y - (await reader.boundingBox()).y);
+  };
+  await expect.poll(offset).toBeLessThan(3);
+});

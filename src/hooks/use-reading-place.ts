@@ -28,6 +28,8 @@ type ReadingPlace = {
 export function useReadingPlace({ rows, date, layout, startRowId }: Reading): ReadingPlace {
   const listRef = useRef<LegendListRef>(null);
   const topRow = useRef<Row>(undefined);
+  /** A collapsed prayer that was jumped to, until its rows have arrived. */
+  const opening = useRef<string>(undefined);
   const movesUnderWay = useRef(0);
   const [prayerStore] = useState(() => createStore<HeadingRow | null>(null));
   const [startIndex] = useState(() => nearestIndex(rows, startRowId ?? null));
@@ -61,6 +63,14 @@ export function useReadingPlace({ rows, date, layout, startRowId }: Reading): Re
   });
   useLayoutEffect(() => keepPlace(), [shape]);
 
+  const finishJump = useEffectEvent(() => {
+    const heading = opening.current && rows.find(({ id }) => id === opening.current);
+    if (!heading || heading.kind !== 'heading' || heading.collapsed) return;
+    opening.current = undefined;
+    putOnTop(heading);
+  });
+  useLayoutEffect(() => finishJump(), [rows]);
+
   function scrollBy(screens: number): void {
     const { scroll = 0, scrollLength = 0 } = listRef.current?.getState() ?? {};
     const offset = Math.max(0, scroll + screens * scrollLength);
@@ -90,8 +100,9 @@ export function useReadingPlace({ rows, date, layout, startRowId }: Reading): Re
       if (movesUnderWay.current === 0) remember(row);
     },
     jumpTo: (heading) => {
-      if (heading.collapsed) togglePrayer(heading);
-      putOnTop(heading);
+      if (!heading.collapsed) return putOnTop(heading);
+      opening.current = heading.id;
+      togglePrayer(heading);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
@@ -14,6 +14,7 @@ import { findMatch } from '@/liturgy/search-key';
 import type { Cells } from '@/types/language';
 
 const CONTEXT_WORDS = 9;
+const FIRST_SCREEN_HITS = 6;
 
 export function SearchHits({
   search: { query, hits, isCut },
@@ -24,21 +25,25 @@ export function SearchHits({
   const { lang } = useAppearance();
   const { books } = useCatalog();
   const { openText } = useAppNavigation();
+  // The hits below the first screen are drawn later, and typing can interrupt that.
+  const isSettled = useDeferredValue(hits, []) === hits;
   return (
     <>
-      {hits.map(({ bookId, path, ref, cells, place }) => (
-        <Card
-          key={place.rowId}
-          isMinor
-          title={path.map((titles) => titles[lang]).join(' · ')}
-          subtitle={
-            ref ? formatReference(ref, lang) : books.find(({ id }) => id === bookId)?.titles[lang]
-          }
-          onPress={() => openText(place)}
-        >
-          <Excerpt cells={cells} query={query} />
-        </Card>
-      ))}
+      {(isSettled ? hits : hits.slice(0, FIRST_SCREEN_HITS)).map(
+        ({ bookId, path, ref, cells, place }) => (
+          <Card
+            key={place.rowId}
+            isMinor
+            title={path.map((titles) => titles[lang]).join(' · ')}
+            subtitle={
+              ref ? formatReference(ref, lang) : books.find(({ id }) => id === bookId)?.titles[lang]
+            }
+            onPress={() => openText(place)}
+          >
+            <Excerpt cells={cells} query={query} />
+          </Card>
+        ),
+      )}
       {hits.length === 0 && <AppText ink="secondary">{t('common:nothingFound')}</AppText>}
       {isCut && <AppText ink="secondary">{t('firstHits')}</AppText>}
     </>

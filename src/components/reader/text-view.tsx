@@ -70,7 +70,7 @@ export function TextView({
             // Tall enough for the last prayer to reach the top.
             <View
               style={{
-                minHeight: height * 0.85,
+                minHeight: height,
                 width: layout.width,
                 alignSelf: 'center',
                 paddingTop: SPACE.section,
