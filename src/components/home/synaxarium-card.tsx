@@ -9,12 +9,12 @@ import { useAppearance } from '@/hooks/use-appearance';
 import type { SynaxariumEntry } from '@/types/listing';
 
 export function SynaxariumCard({ entries }: { entries: SynaxariumEntry[] }): ReactElement | null {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'reader']);
   const { lang } = useAppearance();
   const { openText } = useAppNavigation();
   if (entries.length === 0) return null;
   return (
-    <Card title={t('synaxarium')}>
+    <Card title={t('synaxarium')} subtitle={lang === 'ar' ? undefined : t('reader:unreviewed')}>
       {entries.map(({ titles, sectionId }, index) =>
         sectionId ? (
           <Tappable key={index} onPress={() => openText({ sectionId })}>
